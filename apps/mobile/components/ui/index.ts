@@ -1,0 +1,15 @@
+export { Button } from './Button';
+export { Card, CARD_FACE, Divider } from './Card';
+export { Checkbox, Segments } from './Choices';
+export { Dialog } from './Dialog';
+export { Field, FormField, SearchField } from './Field';
+export { Glyph, IconTile, TINTS } from './Glyph';
+export { Failure, Notice } from './Notice';
+export { Pill } from './Pill';
+export { Rise } from './Rise';
+export { Fact, Item } from './Rows';
+export { Screen } from './Screen';
+export { Empty, Missing, Skeleton } from './States';
+export { PillTabs, type Tab } from './TabBar';
+export { Tap } from './Tap';
+export { Text } from './Text';
