@@ -1,0 +1,46 @@
+import type { Agent } from '@fdm/agent';
+import { SECOND_MS } from '@fdm/contract';
+import type { LocationObject } from 'expo-location';
+import { addNetworkStateListener } from 'expo-network';
+import { defineTask } from 'expo-task-manager';
+import { DeviceControl, WAKE_TASK, type WakeEvent } from '../../modules/device-control';
+import { clock } from './clock';
+import { MOVEMENT_TASK, toReading } from './locator';
+import { PUSH_TASK, showNoticesWhileOpen } from './notifier';
+import { loadPhone } from './runtime';
+
+/** Under the Kotlin watchdog's two minutes. */
+const TASK_LIMIT_MS = 100 * SECOND_MS;
+
+/** A task that never ends would, after ten minutes, leave every later task without timers. */
+async function runAgent(work: (agent: Agent) => Promise<void>): Promise<void> {
+  const phone = await loadPhone();
+  if (!phone) return;
+  const finished = new AbortController();
+  try {
+    await Promise.race([work(phone.agent), clock.sleep(TASK_LIMIT_MS, finished.signal)]);
+  } finally {
+    finished.abort();
+  }
+}
+
+defineTask<WakeEvent>(WAKE_TASK, ({ data }) => runAgent((agent) => agent.wake(data.reason)));
+
+defineTask<{ locations?: LocationObject[] }>(MOVEMENT_TASK, async ({ data }) => {
+  const readings = data.locations?.map(toReading);
+  if (readings) await runAgent((agent) => agent.recordMovement(readings));
+});
+
+// A push carries nothing to trust. It only says that the server has work.
+defineTask(PUSH_TASK, () => DeviceControl.wakeForPush());
+
+showNoticesWhileOpen();
+
+// This hears the network return only while JavaScript runs; Kotlin listens the rest of the time. It also
+// fires for every change of signal, so only a step from offline counts.
+let wasOffline = false;
+addNetworkStateListener(({ isConnected, isInternetReachable }) => {
+  const online = isInternetReachable ?? isConnected;
+  if (online && wasOffline) void runAgent((agent) => agent.wake('network'));
+  wasOffline = !online;
+});
