@@ -1,0 +1,1 @@
+export { PhoneTabs as default } from '@/components/status/PhoneTabs';

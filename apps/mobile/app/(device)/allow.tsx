@@ -1,0 +1,1 @@
+export { AllowScreen as default } from '@/components/enrolment/AllowScreen';
