@@ -82,6 +82,7 @@ export const AUDIT_ACTIONS = [
   'command.done',
   'command.failed',
   'command.expired',
+  'command.reopened',
   'cap.reached',
   'location.viewed',
   'inventory.requested',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const idSchema = z.guid('Expected a UUID');
+export const idSchema = z.guid('Expected a UUID').toLowerCase();
 export const timeSchema = z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time' });
 export const idParams = z.object({ id: idSchema });
 export const cursorSchema = z.string().max(1000).optional();

@@ -76,13 +76,17 @@ export const deviceSchema = z.object({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
+/** The list leaves out `position`: every reply that shows one is recorded as a view. */
+const fleetDeviceSchema = deviceSchema.omit({ position: true });
+export type FleetDevice = z.infer<typeof fleetDeviceSchema>;
+
 export const devicesQuery = pageQuery.extend({
   state: z.enum(DEVICE_STATES).optional(),
   attention: z.enum(['true']).optional(),
   q: text(200).optional(),
 });
 /** The figures follow `q`, ignore the other filters, and come with the first page only. */
-export const devicesReply = listOf(deviceSchema).extend({
+export const devicesReply = listOf(fleetDeviceSchema).extend({
   counts: z.record(z.enum(DEVICE_STATES), z.int()).nullable(),
   total: z.int().nullable().describe('Phones in the default list, which leaves out released ones'),
   attentionCount: z.int().nullable(),

@@ -1,0 +1,46 @@
+import { idSchema, MAX_LABEL_CHARS, toE164 } from '@fdm/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import { readCursor } from '../http/paging.ts';
+
+type Condition = Expression<SqlBool>;
+
+const MAX_WORDS = 8;
+
+function numberMatches(typed: string): Condition {
+  const plain = typed.normalize('NFKC').replace(/\p{Cf}|\(0\)/gu, '');
+  const digits = plain.replace(/\D/g, '');
+  if (!digits || /[^\d\s+()./\p{Pd}]/u.test(plain)) return sql`false`;
+  if (plain.includes('+')) return sql`starts_with(msisdn, ${toE164(typed) ?? `+${digits}`})`;
+
+  const ways = [sql`strpos(msisdn, ${digits}) > 0`];
+  if (/^00[1-9]/.test(digits)) ways.push(sql`starts_with(msisdn, ${toE164(typed) ?? `+${digits.slice(2)}`})`);
+  // A national number drops its leading 0 after a country code of one to three digits.
+  if (/^0[1-9]/.test(digits)) ways.push(sql`strpos(substr(msisdn, 3), ${digits.slice(1)}) BETWEEN 1 AND 3`);
+  return sql`(${sql.join(ways, sql` OR `)})`;
+}
+
+/** For devices and lines alike: every word is in the label, or the text is part of the number. */
+export function matchesSearch(typed = ''): Condition {
+  if (!typed) return sql`true`;
+  const words = typed.split(/\s+/, MAX_WORDS).map((word) => sql`strpos(label_key, search_key(${word})) > 0`);
+  return sql`((${sql.join(words, sql` AND `)}) OR ${numberMatches(typed)})`;
+}
+
+// Not `text()`, which trims: the key must be the label exactly.
+const labelKey = z.tuple([
+  z
+    .string()
+    .max(MAX_LABEL_CHARS * 2)
+    .refine((label) => !label.includes('\0')),
+  idSchema,
+]);
+
+export function labelKeyOf({ ownerLabel, id }: { ownerLabel: string; id: string }): z.infer<typeof labelKey> {
+  return [ownerLabel, id];
+}
+
+export function followsLabel(cursor?: string): Condition {
+  const key = readCursor(cursor, labelKey);
+  return key ? sql`(owner_label, id) > (${key[0]}, ${key[1]})` : sql`true`;
+}
