@@ -14,6 +14,8 @@ export interface Ports {
   notifier: Notifier;
   system: DeviceSystem;
   hardware: Hardware;
+  /** Told of each step that failed and was left for a later wake. Never given a token or a position. */
+  warn?(step: string, reason: string): void;
 }
 
 export interface Clock {

@@ -9,6 +9,7 @@ import type {
   LocationOutcome,
   Page,
   PolicyControl,
+  ProvisioningExtras,
 } from '@fdm/contract';
 import type { Reading, Right } from './ports.ts';
 
@@ -18,6 +19,9 @@ export type WakeReason = 'tick' | 'push' | 'network' | 'foreground' | 'manual';
 /** The phone as last read. */
 export interface PhoneStatus {
   mode: ActivationMode;
+  apiLevel: number;
+  /** What the set-up QR code, or the app that made this work profile, passed in. */
+  provisioned: ProvisioningExtras;
   companyOwned: boolean;
   adminActive: boolean;
   eraseScope: EraseScope;
@@ -30,7 +34,7 @@ export interface PhoneStatus {
   missingRights: Right[];
 }
 
-/** Times are milliseconds since the epoch. */
+/** Times are milliseconds since the epoch, by the server's clock: compare them with `AgentStatus.now`. */
 export interface EnrolmentStatus {
   /**
    * `held`: retired while stolen, so it keeps its lock. `released`: retired, and free to enrol again.
@@ -59,6 +63,8 @@ export interface AgentStatus {
   phone: PhoneStatus;
   enrolment: EnrolmentStatus | null;
   syncing: boolean;
+  /** When this was read, by the phone's clock as the server last corrected it. */
+  now: number;
 }
 
 export interface Agent {

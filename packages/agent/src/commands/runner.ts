@@ -1,0 +1,125 @@
+import { REQUEST_TIMEOUT_MS, routes, SECOND_MS, type Command } from '@fdm/contract';
+import { Mutex } from 'async-mutex';
+import { reasonOf, tolerate } from '../async.ts';
+import { syncClock } from '../location/clock-sync.ts';
+import type { Session } from '../session.ts';
+import { keepMessage, ring } from './alerts.ts';
+import { erase } from './erase.ts';
+import { Ledger } from './ledger.ts';
+import { locate } from './locate.ts';
+import { lock, LOCK_WITHDRAWN, unlock } from './lock.ts';
+import { announce } from './notice.ts';
+import { failed, type Outcome } from './outcome.ts';
+
+/** The commands of one pull, oldest first. */
+export interface Offer {
+  commands: Command[];
+  /** The server's time, from the reply itself, so that it is right even when storage is full. */
+  now(): number;
+}
+
+function changesLock({ type }: Command): boolean {
+  return type === 'lock' || type === 'unlock';
+}
+
+/** Runs each command once. They run side by side, so that a stuck one holds up no other. */
+export class CommandRunner {
+  readonly ledger: Ledger;
+  private readonly running = new Map<string, Promise<void>>();
+  private readonly lockTurns = new Mutex();
+
+  constructor(
+    private readonly session: Session,
+    private readonly uploadFixes: () => Promise<void>,
+  ) {
+    this.ledger = new Ledger(session);
+  }
+
+  async pull(waitS = 0, signal?: AbortSignal): Promise<Offer> {
+    const { session } = this;
+    const { clock } = session.ports;
+    const reply = await session.api.call(
+      routes.pullCommands,
+      { id: session.deviceId, query: { wait: waitS || undefined } },
+      { timeoutMs: waitS * SECOND_MS + REQUEST_TIMEOUT_MS, signal },
+    );
+    const [serverTime, receivedAt] = [Date.parse(reply.serverTime), clock.now()];
+    const commands = reply.items.filter(({ deviceId }) => deviceId === session.deviceId);
+    if (commands.length > 0) await session.tryUpdate((state) => syncClock(state, serverTime, receivedAt));
+    return { commands, now: () => serverTime + Math.max(0, clock.now() - receivedAt) };
+  }
+
+  /** Resolves when every command has a result and has been reported as far as the network allows. */
+  async run(offer: Offer): Promise<void> {
+    await Promise.all(offer.commands.map((command) => this.runAndReport(command, offer)));
+  }
+
+  /** Carries on with an erase that a kill or a restart interrupted. Needs no network. */
+  async resumeErase(): Promise<void> {
+    const { pendingErase, clockSyncedAt } = this.session.state;
+    // A clock that has been set back cannot show that the erase is still in date. The server will say.
+    if (!pendingErase || this.session.now() < (clockSyncedAt ?? 0) - REQUEST_TIMEOUT_MS) return;
+    await this.run({ commands: [pendingErase], now: () => this.session.now() });
+  }
+
+  private runAndReport(command: Command, offer: Offer): Promise<void> {
+    const { ports } = this.session;
+    const work = async (): Promise<void> => {
+      const runOnce = (): Promise<void> => this.runOnce(command, offer);
+      await (changesLock(command) ? this.lockTurns.runExclusive(runOnce) : runOnce());
+      if (this.ledger.find(command.id)?.fixId) await this.uploadFixes();
+      await this.ledger.sendResults();
+    };
+    const run =
+      this.running.get(command.id) ??
+      tolerate(ports, command.type, work()).finally(() => this.running.delete(command.id));
+    this.running.set(command.id, run);
+    return run;
+  }
+
+  private async runOnce(command: Command, offer: Offer): Promise<void> {
+    const { ledger, session } = this;
+    if (!session.bound) return;
+    const record = ledger.find(command.id);
+    if (record?.report) return record.reported ? ledger.reopen(command.id) : undefined;
+
+    // Started before, and never finished. The others can carry on without doing anything twice.
+    if (command.type === 'ring' && (record || command.state === 'executing'))
+      return ledger.finish(
+        command,
+        failed('The app was stopped while starting to ring, so it may not have rung'),
+      );
+
+    // Lock, unlock and erase go ahead unrecorded: filling the disk must not protect a thief.
+    const vital = changesLock(command) || command.type === 'erase';
+    if (!record && !(await ledger.begin(command)) && !vital)
+      return ledger.finish(command, failed('The phone could not save this command. Its storage may be full'));
+
+    const outcome = await this.execute(command, offer).catch((error: unknown) => failed(reasonOf(error)));
+    if (outcome) await ledger.finish(command, outcome);
+  }
+
+  private async execute(command: Command, offer: Offer): Promise<Outcome | null> {
+    const { session } = this;
+    const later = offer.commands.slice(offer.commands.indexOf(command) + 1);
+    if (command.type === 'lock' && later.some(({ type }) => type === 'unlock')) return failed(LOCK_WITHDRAWN);
+
+    const notified = announce(session.ports, command);
+    if (command.type !== 'erase') this.ledger.reportExecuting(command.id);
+    switch (command.type) {
+      case 'lock':
+        return lock(session, command);
+      case 'unlock':
+        return unlock(session, command);
+      case 'locate':
+        return locate(session);
+      case 'ring':
+        return ring(session);
+      case 'message':
+        return keepMessage(session, command, notified);
+      case 'erase':
+        await notified;
+        return erase(session, { command, now: offer.now, uploadFixes: this.uploadFixes });
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import type { Store } from '../ports.ts';
+import {
+  fixesRecord,
+  FORMAT_VERSION,
+  parseRecord,
+  stateRecord,
+  type Identity,
+  type State,
+} from './schema.ts';
+
+const STATE_KEY = 'agent/state';
+const FIXES_KEY = 'agent/fixes';
+
+export function blankState(identity: Identity): State {
+  return { ...stateRecord.parse({ ...identity, version: FORMAT_VERSION }), fixes: [] };
+}
+
+export async function loadState(store: Store): Promise<State | null> {
+  const [stateJson, fixesJson] = await Promise.all([store.get(STATE_KEY), store.get(FIXES_KEY)]);
+  const state = parseRecord(stateRecord, stateJson);
+  const buffer = parseRecord(fixesRecord, fixesJson);
+  return state && { ...state, fixes: buffer?.deviceId === state.deviceId ? buffer.fixes : [] };
+}
+
+/** One atomic write. The fixes are most of the bytes, so they are left out when `saved` already has them. */
+export function saveState(store: Store, { fixes, ...state }: State, saved: State | null): Promise<void> {
+  const buffer = { version: FORMAT_VERSION, deviceId: state.deviceId, fixes };
+  return store.set({
+    [STATE_KEY]: JSON.stringify(state),
+    ...(fixes !== saved?.fixes && { [FIXES_KEY]: JSON.stringify(buffer) }),
+  });
+}
