@@ -1,7 +1,7 @@
 // Expo compiles this file alone; tsx lets it import the contract and the plugin, which are TypeScript too.
 import 'tsx/cjs';
 import { CURRENT_RELEASE } from '@fdm/contract';
-import type { ConfigContext, ExpoConfig } from 'expo/config';
+import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import type { BuildExtra } from './lib/phone/build.ts';
 import { BLOCKED_PERMISSIONS } from './plugins/blocked-permissions.ts';
@@ -9,8 +9,8 @@ import { readBuildSettings, versionCodeOf } from './plugins/build-settings.ts';
 
 const BRAND = '#33765B';
 
-export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const settings = readBuildSettings(process.env, projectRoot);
+export default function appConfig(): ExpoConfig {
+  const settings = readBuildSettings(process.env);
   const mapsKey = settings.FDM_ANDROID_MAPS_KEY;
   const extra: BuildExtra = {
     release: CURRENT_RELEASE,

@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { DEFAULT_ANDROID_PACKAGE, isSafeServerUrl } from '@fdm/contract';
 import { z } from 'zod';
 
@@ -17,20 +15,19 @@ const schema = z
       .string()
       .regex(/^[\w-]+$/, 'Must be a Google Maps API key')
       .optional(),
-    FDM_GOOGLE_SERVICES_FILE: z.string().refine(existsSync, 'No such file').optional(),
+    FDM_GOOGLE_SERVICES_FILE: z
+      .string()
+      .endsWith('.json', "Must be the path of Firebase's JSON file")
+      .optional(),
     FDM_EXPO_PROJECT_ID: z.guid('Must be the UUID of an Expo project').optional(),
   })
   .refine((given) => !given.FDM_GOOGLE_SERVICES_FILE === !given.FDM_EXPO_PROJECT_ID, {
     error: 'Push needs both FDM_GOOGLE_SERVICES_FILE and FDM_EXPO_PROJECT_ID: set both or neither',
   });
 
-/** An empty variable counts as unset, and a relative path starts at the app's folder. */
-export function readBuildSettings(
-  env: Record<string, string | undefined>,
-  projectRoot: string,
-): z.infer<typeof schema> {
+/** An empty variable counts as unset. */
+export function readBuildSettings(env: Record<string, string | undefined>): z.infer<typeof schema> {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
-  given.FDM_GOOGLE_SERVICES_FILE &&= resolve(projectRoot, given.FDM_GOOGLE_SERVICES_FILE);
   const parsed = schema.safeParse(given);
   if (!parsed.success) throw new Error(`Bad build settings:\n${z.prettifyError(parsed.error)}`);
   return parsed.data;

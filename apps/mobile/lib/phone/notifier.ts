@@ -9,10 +9,14 @@ const CHANNEL = 'commands';
 
 export const notifier: Notifier = {
   async show({ id, title, body }) {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
+    const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: 'Messages and actions from your company',
       importance: Notifications.AndroidImportance.HIGH,
     });
+    // Android would drop the notification without a word, and the manager would be told that it was shown.
+    if (channel?.importance === Notifications.AndroidImportance.NONE) {
+      throw new Error('These notifications are turned off');
+    }
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body },

@@ -28,6 +28,7 @@ const agent = createAgent({
   notifier,
   system,
   hardware,
+  warn: (step, reason) => console.warn(`Agent: ${step} failed: ${reason}`),
 });
 
 /** Null where there is no phone to manage, as in a browser. */
