@@ -25,6 +25,9 @@ const URGENCY: Record<Cause, Urgency> = {
   movement: 'frequent',
 };
 
+/** A command that cannot finish is offered on every pull, so a wake pulls only so often. */
+const COMMAND_ROUNDS = 2;
+
 /** What an enrolled phone does each time it wakes. Each step is guarded by itself, so wakes may overlap. */
 export class Routine {
   readonly commands: CommandRunner;
@@ -49,20 +52,20 @@ export class Routine {
 
     let reply = await this.checkIn(URGENCY[cause]);
     let pending = reply ? reply.pendingCommands > 0 : cause === 'push';
-    const offer = pending ? await this.step('pull commands', this.commands.pull()) : undefined;
-    if (offer) {
-      pending = false;
+    for (let round = 0; pending && round < COMMAND_ROUNDS; round++) {
+      const offer = await this.step('pull commands', this.commands.pull());
+      if (!offer) break;
       await this.commands.run(offer);
-      // The commands have changed the phone's state, and may have freed it.
-      if (offer.commands.length > 0) reply = await this.checkIn('urgent');
+      // The commands have changed the phone's state, and another may have come meanwhile.
+      reply = await this.checkIn('urgent');
+      pending = reply !== null && reply.pendingCommands > 0;
     }
     if (reply) await this.step('report', this.commands.ledger.sendResults());
 
-    if (reply?.released && !pending && session.bound) {
-      await beginRelease(session);
-      return this.finishRelease();
-    }
-    if (!reply?.released) await this.collect(cause, reply);
+    if (!reply?.released) return this.collect(cause, reply);
+    if (pending || !session.bound) return;
+    await beginRelease(session);
+    await this.finishRelease();
   }
 
   async recordMovement(readings: Reading[]): Promise<void> {

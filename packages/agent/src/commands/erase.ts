@@ -66,6 +66,6 @@ export async function erase(session: Session, order: EraseOrder): Promise<Outcom
     });
     return null;
   } catch (error) {
-    return failed(`Android refused to erase: ${reasonOf(error)}`);
+    return failed(`Android did not erase the phone: ${reasonOf(error)}`);
   }
 }

@@ -1,0 +1,2 @@
+export { FakeApi, type Trouble } from './fake-api.ts';
+export { matchRoute } from './router.ts';
