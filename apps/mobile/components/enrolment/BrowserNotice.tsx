@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Screen } from '@/components/ui';
 import { useClientConfig } from '@/lib/hooks/use-client-config';
@@ -19,7 +19,7 @@ export function BrowserNotice(): ReactElement {
         <Button
           icon={DeviceMobileIcon}
           label="Open the simulated phone"
-          onPress={() => openURL('/console/simulator')}
+          onPress={() => router.push('/simulator')}
         />
       )}
       <Button kind="outline" icon={SignOutIcon} label="Sign out" onPress={signOut} />
