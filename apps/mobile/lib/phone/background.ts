@@ -1,7 +1,7 @@
 import type { Agent } from '@fdm/agent';
 import { SECOND_MS } from '@fdm/contract';
 import type { LocationObject } from 'expo-location';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
 import { DeviceControl, WAKE_TASK, type WakeEvent } from '../../modules/device-control';
 import { clock } from './clock';
@@ -39,8 +39,11 @@ showNoticesWhileOpen();
 // This hears the network return only while JavaScript runs; Kotlin listens the rest of the time. It also
 // fires for every change of signal, so only a step from offline counts.
 let wasOffline = false;
-addNetworkStateListener(({ isConnected, isInternetReachable }) => {
+function onNetwork({ isConnected, isInternetReachable }: NetworkState): void {
   const online = isInternetReachable ?? isConnected;
   if (online && wasOffline) void runAgent((agent) => agent.wake('network'));
   wasOffline = !online;
-});
+}
+addNetworkStateListener(onNetwork);
+// An app that starts offline is told nothing until the network is back.
+getNetworkStateAsync().then(onNetwork, () => undefined);

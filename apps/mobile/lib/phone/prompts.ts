@@ -22,12 +22,7 @@ const RUNTIME_PERMISSIONS: Partial<Record<Right, () => Promise<Answer>>> = {
 
   backgroundLocation: async () => answerOf(await Location.requestBackgroundPermissionsAsync()),
 
-  async notifications() {
-    const permission = await Notifications.requestPermissionsAsync();
-    // Before Android 13 there is no prompt: notifications that are off can only be turned on in Settings.
-    const { apiLevel } = await DeviceControl.readFacts();
-    return answerOf({ ...permission, canAskAgain: permission.canAskAgain && apiLevel >= 33 });
-  },
+  notifications: async () => answerOf(await Notifications.requestPermissionsAsync()),
 };
 
 export const prompts: Prompts = {
