@@ -5,7 +5,7 @@ import { expect, type BrowserContext, type FrameLocator, type Page } from '@play
 export async function signIn(screen: Page | FrameLocator, person: { email: string; password: string }) {
   await screen.getByRole('textbox', { name: 'Email' }).fill(person.email);
   await screen.getByRole('textbox', { name: 'Password' }).fill(person.password);
-  await screen.getByRole('button', { name: 'Sign in' }).click();
+  await screen.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(screen.getByRole('textbox', { name: 'Email' })).toBeHidden();
 }
 
