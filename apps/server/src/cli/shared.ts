@@ -18,7 +18,7 @@ export function checked<Value>(schema: z.ZodType<Value>): (typed: string) => Val
   };
 }
 
-export const parseId = checked(idSchema.toLowerCase());
+export const parseId = checked(idSchema);
 
 export function companyOption(): Option {
   return new Option('--company <id>', 'the id shown by "fdm company list"')

@@ -11,11 +11,13 @@ const DRAIN_LIMIT_MS = 25_000;
  */
 export async function runUntilSignal(start: () => Promise<{ close(): Promise<void> }>): Promise<void> {
   const signalled = new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  void signalled.then(() => setTimeout(giveUp, DRAIN_LIMIT_MS).unref());
   const service = await start();
   await signalled;
-  setTimeout(() => {
-    tell('error: The server did not stop in time, so what was still open is cut off.');
-    process.exit(1);
-  }, DRAIN_LIMIT_MS).unref();
   await service.close();
+}
+
+function giveUp(): void {
+  tell('error: The server did not stop in time, so what was still open is cut off.');
+  process.exit(1);
 }

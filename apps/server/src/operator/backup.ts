@@ -19,9 +19,9 @@ const DROP_EVERYTHING = `
   DO $$
   DECLARE object text;
   BEGIN
-    FOR object IN SELECT format('TABLE IF EXISTS public.%I', name) FROM (${TABLES}) tables
+    FOREACH object IN ARRAY array(SELECT format('TABLE IF EXISTS public.%I', name) FROM (${TABLES}) tables
       UNION ALL SELECT 'ROUTINE IF EXISTS ' || oid::regprocedure FROM pg_proc
-      WHERE pronamespace = 'public'::regnamespace AND oid NOT IN (SELECT objid FROM pg_depend WHERE deptype = 'e')
+      WHERE pronamespace = 'public'::regnamespace AND oid NOT IN (SELECT objid FROM pg_depend WHERE deptype = 'e'))
     LOOP
       EXECUTE 'DROP ' || object || ' CASCADE';
     END LOOP;
@@ -81,7 +81,9 @@ export async function restore(url: string, file: string, { replace = false } = {
     loading.finally(() => reader.kill()),
   ]);
   if (unreadable || unloadable) {
-    throw new Error(['Nothing was restored.', unreadable, unloadable].filter(Boolean).join('\n'));
+    throw new Error(
+      ['Nothing was restored.', !reader.signalCode && unreadable, unloadable].filter(Boolean).join('\n'),
+    );
   }
 
   const database = await openDatabase(url);

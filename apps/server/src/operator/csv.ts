@@ -25,7 +25,8 @@ interface Layout {
   delimiter: string;
   /** Null when the file has none. */
   header: string[] | null;
-  skippedRows: number;
+  /** 0 when the file has none. */
+  headerRow: number;
   /** Where each column is, or -1. */
   positions: number[];
 }
@@ -40,46 +41,60 @@ export function refusal(file: string, faults: string[]): Error {
 
 /** Reads a CSV file as spreadsheets save it. Returns every row, once, or throws with the rows at fault. */
 export function readCsv<Row extends object>(file: string, columns: Columns<Row>): Numbered<Row>[] {
-  const fields = Object.entries<Column<unknown>>(columns);
-  const wanted = fields.map(([, column]) => column);
+  const fields = Object.keys(columns);
+  const wanted = Object.values<Column<unknown>>(columns);
   const text = readText(file);
   const layout = findLayout(text, wanted, file);
-  const width = layout.header ? layout.header.findLastIndex(Boolean) + 1 : wanted.length;
 
   const faults: string[] = [];
-  const rows = new Map<unknown, Numbered<Row>>();
-  records(text, layout.delimiter, file).forEach((cells, index) => {
+  const rows = new Map<unknown, { row: number; values: unknown[] }>();
+  for (const [index, cells] of records(text, layout.delimiter, file).entries()) {
+    if (!cells.some(Boolean) || cells.join() === layout.header?.join()) continue;
     const row = index + 1;
-    if (row <= layout.skippedRows || !cells.some(Boolean) || cells.join() === layout.header?.join()) return;
-    const fault = (cause: string): number => faults.push(`row ${row}: ${cause}`);
-    if (cells.slice(width).some(Boolean)) {
-      return fault(
-        `more than ${width} cells. Put quotes round text that holds ${JSON.stringify(layout.delimiter)}`,
-      );
+    const { values, causes } = readRow(cells, wanted, layout);
+    const earlier = rows.get(values[0]);
+    if (row < layout.headerRow) {
+      if (causes.length === 0) faults.push(`row ${row}: this looks like data, but it is above the header`);
+    } else if (causes.length > 0) {
+      faults.push(...causes.map((cause) => `row ${row}: ${cause}`));
+    } else if (!earlier) {
+      rows.set(values[0], { row, values });
+    } else if (earlier.values.some((value, place) => value !== values[place])) {
+      faults.push(`row ${row}: ${values[0]} is also in row ${earlier.row}, with other details`);
     }
-
-    const faultsBefore = faults.length;
-    const values = fields.map(([name, { headings, schema }], place): [string, unknown] => {
-      const cell = cells[layout.positions[place] ?? -1] ?? '';
-      const checked = schema.safeParse(cell);
-      if (swallowedRows(cell, layout.delimiter))
-        fault(`a quote in the ${headings[0]} is not closed on its row`);
-      else if (!checked.success) fault(`${headings[0]} ${quote(cell)}: ${checked.error.issues[0]?.message}`);
-      return [name, checked.data];
-    });
-    if (faults.length > faultsBefore) return;
-
-    const key = values[0]?.[1];
-    const earlier = rows.get(key);
-    if (!earlier) rows.set(key, { ...(Object.fromEntries(values) as Row), row });
-    else if (values.some(([name, value]) => earlier[name as keyof Row] !== value)) {
-      fault(`${key} is also in row ${earlier.row}, with other details`);
-    }
-  });
+  }
 
   if (faults.length > 0) throw refusal(file, layout.header ? faults : [noHeader(wanted), ...faults]);
   if (rows.size === 0) throw refusal(file, ['it has no rows']);
-  return [...rows.values()];
+  return [...rows.values()].map(({ row, values }) => ({
+    ...(Object.fromEntries(fields.map((field, place) => [field, values[place]])) as Row),
+    row,
+  }));
+}
+
+function readRow(
+  cells: string[],
+  wanted: Column<unknown>[],
+  layout: Layout,
+): { values: unknown[]; causes: string[] } {
+  const { header, delimiter, positions } = layout;
+  const width = header ? header.findLastIndex(Boolean) + 1 : wanted.length;
+  if (cells.slice(width).some(Boolean)) {
+    return {
+      values: [],
+      causes: [`more than ${width} cells. Put quotes round text that holds ${quote(delimiter)}`],
+    };
+  }
+  const causes: string[] = [];
+  if (cells.some((cell) => swallowedRows(cell, delimiter, width)))
+    causes.push('a quote is not closed on its row');
+  const values = wanted.map(({ headings, schema }, place) => {
+    const cell = cells[positions[place] ?? -1] ?? '';
+    const { data, error } = schema.safeParse(cell);
+    if (error) causes.push(`${headings[0]} ${quote(cell)}: ${error.issues[0]?.message}`);
+    return data;
+  });
+  return { values, causes };
 }
 
 function readText(file: string): string {
@@ -137,14 +152,14 @@ function findLayout(text: string, wanted: Column<unknown>[], file: string): Layo
       if (twice)
         throw refusal(file, [`row ${index + 1}: two columns are headed ${quote(twice)}. Rename one`]);
       const positions = found.map((name) => (name ? names.indexOf(name) : -1));
-      return { delimiter, header, skippedRows: index + 1, positions };
+      return { delimiter, header, headerRow: index + 1, positions };
     }
   }
   const fitting = tops.find(({ rows }) => rows.some(([key]) => wanted[0]?.schema.safeParse(key).success));
   return {
     delimiter: fitting?.delimiter ?? ',',
     header: null,
-    skippedRows: 0,
+    headerRow: 0,
     positions: [...wanted.keys()],
   };
 }
@@ -154,10 +169,10 @@ function plain(heading: string): string {
   return heading.toLowerCase().replace(/\(.*\)|[^\p{L}\p{N}]/gu, '');
 }
 
-/** Two stray quotes make one cell of all the rows between them. */
-function swallowedRows(cell: string, delimiter: string): boolean {
-  const lineBreak = cell.search(/[\r\n]/);
-  return lineBreak >= 0 && cell.includes(delimiter, lineBreak);
+/** Two stray quotes make one cell of all the rows between them, so one of its later lines is as wide as a row. */
+function swallowedRows(cell: string, delimiter: string, width: number): boolean {
+  const [, ...laterLines] = cell.split(/[\r\n]/);
+  return laterLines.some((line) => line.split(delimiter).length >= width);
 }
 
 function quote(cell: string): string {

@@ -1,10 +1,11 @@
+import { stripVTControlCharacters } from 'node:util';
 import { emailSchema, MAX_LABEL_CHARS, ROLES, text } from '@fdm/contract';
 import { z } from 'zod';
 
 /** A name or label, on one line. */
 export const nameSchema = text(MAX_LABEL_CHARS)
   .overwrite((name) =>
-    name
+    stripVTControlCharacters(name)
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
       .normalize('NFC'),

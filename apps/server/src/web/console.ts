@@ -15,6 +15,8 @@ const GOOGLE_MAP = {
   style: ['https://fonts.googleapis.com'],
   font: ['https://fonts.gstatic.com'],
   data: ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com', 'data:', 'blob:'],
+  image: ['https://*.googleusercontent.com'],
+  frame: ['https://*.google.com'],
   worker: ['blob:'],
 };
 
@@ -32,7 +34,8 @@ function contentSecurityPolicy({ settings, demo }: ConsoleOptions): Record<strin
     // react-native-web writes its style sheet at run time.
     styleSrc: ["'self'", "'unsafe-inline'", ...map('style')],
     fontSrc: ["'self'", ...map('font')],
-    imgSrc: [...new Set(["'self'", 'data:', ...map('data')])],
+    imgSrc: [...new Set(["'self'", 'data:', ...map('data'), ...map('image')])],
+    frameSrc: ["'self'", ...map('frame')],
     connectSrc: ["'self'", ...map('data')],
     workerSrc: ["'self'", ...map('worker')],
     objectSrc: ["'none'"],
