@@ -1,8 +1,7 @@
-import { CURRENT_RELEASE } from '@fdm/contract';
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Divider, Fact, Item, Notice, Rise, Screen, Segments } from '@/components/ui';
+import { build } from '@/lib/phone/build';
 import { useAppearance } from '@/lib/stores/appearance';
 import { signOut, useSession } from '@/lib/stores/session';
 import { InfoIcon, KeyIcon, MonitorIcon, MoonIcon, SignOutIcon, SunIcon, UserIcon } from '@/lib/theme/icons';
@@ -81,8 +80,8 @@ export function SettingsScreen(): ReactElement {
       </Rise>
       <Rise order={2}>
         <Card title="About" icon={InfoIcon}>
-          <Fact label="Version" value={Constants.expoConfig?.version ?? 'Unknown'} />
-          <Fact label="Supports platform release" value={CURRENT_RELEASE} />
+          <Fact label="Version" value={build.version} />
+          <Fact label="Supports platform release" value={build.release} />
         </Card>
       </Rise>
     </Screen>

@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Themed } from '@/components/ui/Themed';
 import { queryClient } from '@/lib/api/cache';
-import { useEnrolled } from '@/lib/hooks/use-phone';
+import { useEnrolled, usePhoneLink } from '@/lib/hooks/use-phone';
 import { restoreSession, useSession } from '@/lib/stores/session';
 import { usePalette, useScheme } from '@/lib/theme/use-palette';
 
@@ -31,6 +31,7 @@ function RoleRoutes(): ReactElement | null {
   const fontsSettled = Platform.OS === 'web' || fontsLoaded || fontsError !== null;
   const ready = loaded && enrolled !== undefined && fontsSettled;
 
+  usePhoneLink();
   useEffect(() => void restoreSession(), []);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {

@@ -110,7 +110,7 @@ export function useScrolling(onRefresh?: () => Promise<unknown>): Scrolling {
   };
 }
 
-interface Props extends HeaderProps {
+export interface ScreenProps extends HeaderProps {
   width?: keyof typeof COLUMNS;
   /** Puts short content in the middle of the window. */
   centred?: boolean;
@@ -119,7 +119,14 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-export function Screen({ width, centred, banner, onRefresh, children, ...header }: Props): ReactElement {
+export function Screen({
+  width,
+  centred,
+  banner,
+  onRefresh,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
   return (
     <Page banner={banner}>
       <ScrollView {...useScrolling(onRefresh)}>

@@ -13,3 +13,6 @@ export { Empty, Missing, Skeleton } from './States';
 export { PillTabs, type Tab } from './TabBar';
 export { Tap } from './Tap';
 export { Text } from './Text';
+export { ListScreen, More } from './List';
+export { OfflineBanner } from './OfflineBanner';
+export { CopyButton } from './CopyButton';

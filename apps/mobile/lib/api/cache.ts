@@ -102,3 +102,8 @@ export async function closeCache(): Promise<void> {
   queryClient.clear();
   await store.remove([CACHE_KEY]);
 }
+
+/** After an action, whatever its outcome. Does not wait, so that the action's own result shows at once. */
+export function refreshScreen(): void {
+  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'client-config' });
+}

@@ -1,7 +1,7 @@
 import type { HttpReply, HttpRequest } from '@fdm/agent';
 import { create } from 'axios';
 
-const http = create({ validateStatus: () => true });
+export const http = create({ validateStatus: () => true });
 
 /** The agent's `Transport`, which also gives the server's time when the reply carries it. */
 export async function transport(request: HttpRequest): Promise<HttpReply & { sentAt?: number }> {

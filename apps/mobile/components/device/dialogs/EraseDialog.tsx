@@ -1,0 +1,96 @@
+import { formatMsisdn, labelMatches, type Device } from '@fdm/contract';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Checkbox, Dialog, Fact, Field, Notice, Text } from '@/components/ui';
+import { useNow } from '@/lib/hooks/use-now';
+import { TrashIcon } from '@/lib/theme/icons';
+import { formatTimeAndAge } from '@/lib/utils/format';
+import { ActionDialog, Doubt, type Asking } from './ActionDialog';
+
+function whatGoes({ eraseScope, activationMode }: Device): string {
+  if (eraseScope === 'work_profile')
+    return 'Only the work profile will be erased. Personal apps and data stay.';
+  return activationMode === 'admin'
+    ? "The employee's own phone will be erased, personal photos and apps included."
+    : 'The whole phone will be erased and reset to factory settings.';
+}
+
+export function EraseDialog(asking: Asking): ReactElement {
+  const { device, sender, change, ask } = asking;
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const [alsoLost, setAlsoLost] = useState(false);
+  const canMarkLost = !device.lost && !device.retiredAt;
+
+  if (device.eraseScope === 'none') {
+    const { reason, advice } = device.protection.erase;
+    const close = (): void => ask(null);
+    return (
+      <Dialog
+        title="This phone cannot be erased"
+        icon={TrashIcon}
+        tone="danger"
+        onClose={close}
+        actions={<Button kind="outline" label="Close" className="grow" onPress={close} />}
+      >
+        <Notice tone="warning" title={reason ?? 'Android does not allow it in this mode'} body={advice} />
+        <Text>
+          Nothing was sent. If the phone is missing, mark it lost and change the passwords of the accounts on
+          it.
+        </Text>
+      </Dialog>
+    );
+  }
+
+  function erase(): void {
+    const send = (): void =>
+      sender.send({ type: 'erase', confirmLabel: typed, payload: { eraseScope: device.eraseScope } });
+    // Lost goes first, since a phone with an erase takes no lock.
+    if (alsoLost && canMarkLost) change.mutate({ name: 'markLost' }, { onSuccess: send });
+    else send();
+  }
+
+  return (
+    <ActionDialog
+      asking={asking}
+      title="Erase this phone"
+      icon={TrashIcon}
+      grave
+      confirm="Erase"
+      ready={labelMatches(typed, device.ownerLabel)}
+      onConfirm={erase}
+    >
+      <View className="gap-2">
+        <Fact label="Label" value={device.ownerLabel} />
+        <Fact label="Number" value={formatMsisdn(device.msisdn)} />
+        <Fact label="Model" value={device.model} />
+        <Fact
+          label="Last contact"
+          value={device.lastCheckInAt ? formatTimeAndAge(device.lastCheckInAt, now) : 'None since enrolment'}
+        />
+      </View>
+      <Notice
+        tone="danger"
+        title={whatGoes(device)}
+        body="An erase cannot be withdrawn, even while the phone is offline. It waits up to 7 days for the phone."
+      />
+      <Doubt ability={device.protection.erase} />
+      {canMarkLost && (
+        <Checkbox
+          label="Mark it lost as well"
+          detail="Keeps it locked if the erase fails or expires."
+          checked={alsoLost}
+          onChange={setAlsoLost}
+        />
+      )}
+      <Field
+        label="Type the label to confirm"
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </ActionDialog>
+  );
+}
