@@ -1,2 +1,1 @@
-// The simulated phone is for browsers alone: see simulator.web.tsx.
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { SimulatorPage as default } from '@/components/enrolment/SimulatorPage';

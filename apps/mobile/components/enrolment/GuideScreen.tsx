@@ -1,8 +1,7 @@
 import type { EnrolmentStatus, Right } from '@fdm/agent';
-import { formatMsisdn } from '@fdm/contract';
 import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button, Card, Fact, Divider } from '@/components/ui';
+import { Button, Card, Divider, Fact } from '@/components/ui';
 import { MODE_LABELS } from '@/lib/constants/devices';
 import { MODE_MEANINGS } from '@/lib/constants/policy';
 import { askable } from '@/lib/constants/rights';
@@ -11,11 +10,7 @@ import { Powers } from './Powers';
 import { RightStep } from './RightStep';
 import { Step } from './Step';
 
-function Guide({
-  enrolment: { deviceId, msisdn, ownerLabel },
-}: {
-  enrolment: EnrolmentStatus;
-}): ReactElement | null {
+function Guide({ enrolment: { deviceId, ownerLabel } }: { enrolment: EnrolmentStatus }): ReactElement | null {
   const { phone } = usePhone().status;
   const [begun, setBegun] = useState(false);
   const [skipped, setSkipped] = useState<Right[]>([]);
@@ -53,7 +48,6 @@ function Guide({
     >
       <Card>
         <Fact label="Registered to" value={ownerLabel} />
-        <Fact label="Number" value={formatMsisdn(msisdn)} />
         <Divider />
         <Powers phone={phone} />
       </Card>

@@ -1,10 +1,10 @@
 import type { FixUpload } from '@fdm/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Card, Divider, Fact, Notice, Pill, Rise, Screen, Text } from '@/components/ui';
+import { Button, Card, Divider, Fact, Notice, Pill, Rise, Screen, Text } from '@/components/ui';
 import { DATA_TYPES, isCollected } from '@/lib/constants/privacy';
 import { usePhone } from '@/lib/hooks/use-phone';
-import { CrosshairIcon, GlobeIcon, ShieldCheckIcon, TrashIcon } from '@/lib/theme/icons';
+import { ArrowClockwiseIcon, CrosshairIcon, GlobeIcon, ShieldCheckIcon, TrashIcon } from '@/lib/theme/icons';
 import { formatCoordinates, formatDistance, formatTimeAndAge } from '@/lib/utils/format';
 import { ACCESS_LOG_KEY, AccessLog } from './AccessLog';
 
@@ -31,13 +31,15 @@ export function PrivacyScreen(): ReactElement | null {
   const { enrolment, phone, now } = usePhone().status;
   const queries = useQueryClient();
   if (!enrolment) return null;
+  const refresh = (): Promise<void> => queries.refetchQueries({ queryKey: ACCESS_LOG_KEY });
   const released = enrolment.standing === 'released';
 
   return (
     <Screen
       title="Privacy details"
-      subtitle="What is collected, who sees it, and for how long"
-      onRefresh={() => queries.refetchQueries({ queryKey: ACCESS_LOG_KEY })}
+      subtitle="What is collected, and who sees it"
+      action={<Button kind="outline" iconOnly icon={ArrowClockwiseIcon} label="Refresh" onPress={refresh} />}
+      onRefresh={refresh}
     >
       <Rise>
         <Notice

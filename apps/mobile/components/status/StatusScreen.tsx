@@ -63,8 +63,8 @@ export function StatusScreen(): ReactElement | null {
   return (
     <Screen
       title="Status"
-      // The marks keep a right-to-left label from reordering the number beside it.
-      subtitle={`\u2068${enrolment.ownerLabel}\u2069 · ${formatMsisdn(enrolment.msisdn).replaceAll(' ', '\u00a0')}`}
+      // The mark keeps a right-to-left label from turning the number round.
+      subtitle={`\u200e${enrolment.ownerLabel}\n${formatMsisdn(enrolment.msisdn)}`}
       onRefresh={() => agent.wake('manual')}
     >
       <Rise>

@@ -34,7 +34,7 @@ export function companyPowers({ mode, eraseScope }: PhoneStatus): { can: string[
     cannot: [
       ...(erase ? [] : ['Erase the phone']),
       ...(seesApps ? [] : [apps]),
-      'Read your messages, calls, photos or browsing',
+      'See messages, calls, photos or browsing',
     ],
   };
 }

@@ -53,7 +53,7 @@ export const DATA_TYPES: readonly DataType[] = [
     summary: 'Model, Android version, battery and settings',
     detail:
       'The model, Android and app versions, mobile number, battery level, whether a screen lock is set and which rights this app has. Commands sent to the phone are recorded with it.',
-    kept: 'For good; read-only once retired',
+    kept: 'Permanently',
   },
 ];
 

@@ -2,7 +2,7 @@ import { lazy, Suspense, type ReactElement } from 'react';
 
 const SimulatorScreen = lazy(() => import('@/demo/SimulatorScreen'));
 
-export default function Simulator(): ReactElement {
+export function SimulatorPage(): ReactElement {
   return (
     <Suspense>
       <SimulatorScreen />
