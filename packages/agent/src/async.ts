@@ -12,6 +12,7 @@ export function reasonOf(error: unknown): string {
 export async function within<T>(clock: Clock, ms: number, work: Promise<T>): Promise<T> {
   const timer = new AbortController();
   const timeout = clock.sleep(ms, timer.signal).then(() => {
+    if (timer.signal.aborted) return work;
     throw new Error(`No answer within ${ms / SECOND_MS} s`);
   });
   try {

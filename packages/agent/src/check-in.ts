@@ -43,6 +43,8 @@ function applyReply(state: State, reply: CheckInReply, phoneTime: number): Parti
 
 /** The durable queue of check-ins. They go one at a time, in order, ending with the freshest. */
 export class CheckIns {
+  /** The server was reached by the last check-in, and could not take it. */
+  faulted = false;
   /** The freshest, when storage would not take it. A phone with a full disk must still check in. */
   private unsaved: QueuedCheckIn | null = null;
   private lastReply: CheckInReply | null = null;
@@ -63,10 +65,12 @@ export class CheckIns {
   readonly send = coalesce(async (): Promise<CheckInReply | null> => {
     const { session } = this;
     const queue = [...session.state.checkIns, ...(this.unsaved ? [this.unsaved] : [])];
+    this.faulted = false;
     try {
       for (const checkIn of queue) await this.sendOne(checkIn, checkIn === queue.at(-1));
     } catch (error) {
       this.lastReply = null;
+      this.faulted = isRefusal(error, 'invalid_request') || isRefusal(error, 'internal');
       await this.noteFailure(error);
     }
     return this.lastReply;

@@ -31,12 +31,15 @@ export class CurrentEnrolment {
   /** The credential decides. With no state to match it, the phone carries on from a blank one. */
   private async load(): Promise<Routine | null> {
     const { ports, vault } = this.shared;
-    const saved = await loadState(ports.store);
+    const { state: saved, fixesOf } = await loadState(ports.store);
     const credential = await vault.read().catch((error: unknown) => {
       if (saved) return null;
       throw error;
     });
-    const state = credential && credential.deviceId !== saved?.deviceId ? blankState(credential) : saved;
+    const state =
+      credential && credential.deviceId !== saved?.deviceId
+        ? { ...blankState(credential), fixes: fixesOf(credential.deviceId) }
+        : saved;
     return state && new Routine(new Session(this.shared, state, state === saved));
   }
 }

@@ -1,6 +1,7 @@
 import { MAX_WAIT_S, SECOND_MS } from '@fdm/contract';
 import { reasonOf } from './async.ts';
 import { retryDelayMs } from './backoff.ts';
+import { pullCommands } from './commands/pull.ts';
 import type { Ports } from './ports.ts';
 import type { Routine } from './routine.ts';
 import type { WakeReason } from './types.ts';
@@ -31,7 +32,7 @@ export async function listen({ ports, current, wake }: Listener, signal: AbortSi
       }
       const askedAt = clock.now();
       // After a failure the request is not held, so that the network's return is noticed at once.
-      const offer = await routine.commands.pull(failures > 0 ? 0 : MAX_WAIT_S, signal);
+      const offer = await pullCommands(routine.session, failures > 0 ? 0 : MAX_WAIT_S, signal);
       const isNews = offer.commands.some(({ id }) => !seen.includes(id));
       const handled = routine.commands.run(offer);
       if (isNews) void handled.then(() => wake('push'));

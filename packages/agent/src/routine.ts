@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { coalesce, SYSTEM_CALL_MS, tolerate, within } from './async.ts';
 import { mustWait, type Urgency } from './backoff.ts';
 import { CheckIns } from './check-in.ts';
+import { pullCommands } from './commands/pull.ts';
 import { CommandRunner } from './commands/runner.ts';
 import { uploadInventory } from './inventory.ts';
 import { bufferReadings } from './location/buffer.ts';
@@ -51,9 +52,10 @@ export class Routine {
     if (cause !== 'movement') await this.tickEvery(session.state.fixIntervalS);
 
     let reply = await this.checkIn(URGENCY[cause]);
-    let pending = reply ? reply.pendingCommands > 0 : cause === 'push';
+    // A fault in checking in must not put the phone beyond the reach of a lock or an erase.
+    let pending = reply ? reply.pendingCommands > 0 : cause === 'push' || this.checkIns.faulted;
     for (let round = 0; pending && round < COMMAND_ROUNDS; round++) {
-      const offer = await this.step('pull commands', this.commands.pull());
+      const offer = await this.step('pull commands', pullCommands(session));
       if (!offer) break;
       await this.commands.run(offer);
       // The commands have changed the phone's state, and another may have come meanwhile.
@@ -102,7 +104,9 @@ export class Routine {
       );
     if (!reply) return;
     await this.upload(URGENCY[cause]);
-    if (reply.inventoryWanted && !this.inventory.isLocked())
+    const busy =
+      cause === 'movement' || mustWait(session.ports.clock, session.state.uploadBackoff, 'routine');
+    if (reply.inventoryWanted && !busy && !this.inventory.isLocked())
       await this.step(
         'inventory',
         this.inventory.runExclusive(() => uploadInventory(session)),

@@ -1,7 +1,6 @@
-import { REQUEST_TIMEOUT_MS, routes, SECOND_MS, type Command } from '@fdm/contract';
+import { REQUEST_TIMEOUT_MS, type Command } from '@fdm/contract';
 import { Mutex } from 'async-mutex';
 import { reasonOf, tolerate } from '../async.ts';
-import { syncClock } from '../location/clock-sync.ts';
 import type { Session } from '../session.ts';
 import { keepMessage, ring } from './alerts.ts';
 import { erase } from './erase.ts';
@@ -10,13 +9,7 @@ import { locate } from './locate.ts';
 import { lock, LOCK_WITHDRAWN, unlock } from './lock.ts';
 import { announce } from './notice.ts';
 import { failed, type Outcome } from './outcome.ts';
-
-/** The commands of one pull, oldest first. */
-export interface Offer {
-  commands: Command[];
-  /** The server's time, from the reply itself, so that it is right even when storage is full. */
-  now(): number;
-}
+import type { Offer } from './pull.ts';
 
 function changesLock({ type }: Command): boolean {
   return type === 'lock' || type === 'unlock';
@@ -33,20 +26,6 @@ export class CommandRunner {
     private readonly uploadFixes: () => Promise<void>,
   ) {
     this.ledger = new Ledger(session);
-  }
-
-  async pull(waitS = 0, signal?: AbortSignal): Promise<Offer> {
-    const { session } = this;
-    const { clock } = session.ports;
-    const reply = await session.api.call(
-      routes.pullCommands,
-      { id: session.deviceId, query: { wait: waitS || undefined } },
-      { timeoutMs: waitS * SECOND_MS + REQUEST_TIMEOUT_MS, signal },
-    );
-    const [serverTime, receivedAt] = [Date.parse(reply.serverTime), clock.now()];
-    const commands = reply.items.filter(({ deviceId }) => deviceId === session.deviceId);
-    if (commands.length > 0) await session.tryUpdate((state) => syncClock(state, serverTime, receivedAt));
-    return { commands, now: () => serverTime + Math.max(0, clock.now() - receivedAt) };
   }
 
   /** Resolves when every command has a result and has been reported as far as the network allows. */

@@ -9,39 +9,49 @@ function isBetween(time: number, from: number, to: number): boolean {
   return time >= from - MINUTE_MS && time <= to + FIX_FUTURE_SLACK_MS - MINUTE_MS;
 }
 
-/** Whether a time is so close to the server's last word that no change of the phone's clock can matter. */
-export function isVouchedFor(state: State, time: number | null): boolean {
-  if (time === null) return true;
-  return state.clockSyncedAt !== null && isBetween(time, state.clockSyncedAt, state.clockSyncedAt);
+/** Whether a stamp is so close to the server's last word that its fix may be sent without asking the time. */
+export function isVouchedFor({ clockSyncedAt }: State, stamp: number | null): boolean {
+  return stamp === null || (clockSyncedAt !== null && isBetween(stamp, clockSyncedAt, clockSyncedAt));
+}
+
+/** A clock that was put forward leaves the widest gap between its readings; one put back, the narrowest. */
+function gapOfChange(readings: number[], error: number): number {
+  const gaps = readings.slice(1).map((time, index) => (time - (readings[index] ?? time)) * -Math.sign(error));
+  return gaps.indexOf(Math.max(...gaps));
 }
 
 /**
- * Takes the server's time. Every fix stamped since the last time must have been stamped between the two; if
- * not, the phone's clock was changed meanwhile, and the server would refuse or misplace the fix. Such a fix
- * has never been sent, so moving it cannot make a duplicate.
+ * Mends the fixes stamped since the server last gave its time, in case the phone's clock was changed meanwhile.
+ * Otherwise the server would refuse them, or show an old one as the newest. Only fixes that cannot have been
+ * sent are moved, so this never makes a duplicate.
  */
+function settleFixes(state: State, serverTime: number, error: number): BufferedFix[] {
+  const stamps = state.fixes.flatMap(({ stampedAt }) => stampedAt ?? []);
+  if (stamps.length === 0) return state.fixes;
+  let previous = state.clockSyncedAt ?? state.enrolledAt;
+  const latest = Math.max(previous, serverTime);
+  let beforeChange =
+    Math.abs(error) > MINUTE_MS ? gapOfChange([previous, ...stamps, serverTime - error], error) : Infinity;
+
+  return state.fixes.map(({ fix, stampedAt }) => {
+    if (stampedAt === null) return { fix, stampedAt };
+    const guesses = beforeChange-- > 0 ? [stampedAt, stampedAt + error] : [stampedAt + error, stampedAt];
+    if (isVouchedFor(state, stampedAt)) return { fix, stampedAt: null };
+    // After several changes neither guess may fit, and the earliest time that does is the safest.
+    previous = guesses.find((time) => isBetween(time, previous, latest)) ?? previous;
+    const takenAt = new Date(Date.parse(fix.takenAt) + previous - stampedAt).toISOString();
+    return { fix: { ...fix, takenAt }, stampedAt: null };
+  });
+}
+
+/** Takes the time from a reply that arrived at `phoneTime`. */
 export function syncClock(state: State, serverTime: number, phoneTime: number): Partial<State> {
   const error = serverTime - (phoneTime + state.clockOffsetMs);
-  const from = state.clockSyncedAt ?? state.enrolledAt;
-  const to = Math.max(from, serverTime);
-  let { lastFixAt } = state;
-  let previous = from;
-
-  const settle = ({ fix, stampedAt }: BufferedFix): BufferedFix => {
-    if (stampedAt === null) return { fix, stampedAt };
-    // After several changes the true time is lost. The earliest possible one never makes a fix look fresh.
-    previous = [stampedAt, stampedAt + error].find((time) => isBetween(time, from, to)) ?? previous;
-    if (previous === stampedAt) return { fix, stampedAt: null };
-    lastFixAt = Date.parse(fix.takenAt) + previous - stampedAt;
-    return { fix: { ...fix, takenAt: new Date(lastFixAt).toISOString() }, stampedAt: null };
-  };
-  const fixes = state.fixes.some(({ stampedAt }) => stampedAt !== null)
-    ? state.fixes.map(settle)
-    : state.fixes;
-
+  const fixes = settleFixes(state, serverTime, error);
+  const [stamped, settled] = [state.fixes.at(-1)?.fix.takenAt, fixes.at(-1)?.fix.takenAt];
   return {
     fixes,
-    lastFixAt,
+    lastFixAt: settled && settled !== stamped ? Date.parse(settled) : state.lastFixAt,
     clockSyncedAt: serverTime,
     clockOffsetMs: state.clockOffsetMs + (Math.abs(error) > TOLERANCE_MS ? error : 0),
   };

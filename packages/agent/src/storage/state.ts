@@ -4,6 +4,7 @@ import {
   FORMAT_VERSION,
   parseRecord,
   stateRecord,
+  type BufferedFix,
   type Identity,
   type State,
 } from './schema.ts';
@@ -15,11 +16,18 @@ export function blankState(identity: Identity): State {
   return { ...stateRecord.parse({ ...identity, version: FORMAT_VERSION }), fixes: [] };
 }
 
-export async function loadState(store: Store): Promise<State | null> {
+export interface Stored {
+  state: State | null;
+  /** The buffer is a record of its own, so it outlives a damaged state. */
+  fixesOf(deviceId: string): BufferedFix[];
+}
+
+export async function loadState(store: Store): Promise<Stored> {
   const [stateJson, fixesJson] = await Promise.all([store.get(STATE_KEY), store.get(FIXES_KEY)]);
   const state = parseRecord(stateRecord, stateJson);
   const buffer = parseRecord(fixesRecord, fixesJson);
-  return state && { ...state, fixes: buffer?.deviceId === state.deviceId ? buffer.fixes : [] };
+  const fixesOf = (deviceId: string): BufferedFix[] => (buffer?.deviceId === deviceId ? buffer.fixes : []);
+  return { state: state && { ...state, fixes: fixesOf(state.deviceId) }, fixesOf };
 }
 
 /** One atomic write. The fixes are most of the bytes, so they are left out when `saved` already has them. */

@@ -46,7 +46,8 @@ export class Settings {
   }
 
   setPin(pin: string | null): boolean {
-    return !this.machine.state.keyguardShowing && this.change({ pin });
+    const { keyguardShowing, lock } = this.machine.state;
+    return !keyguardShowing && !lock?.shownAs.includes('held_overlay') && this.change({ pin });
   }
 
   setBatteryUnrestricted(batteryUnrestricted: boolean): boolean {
