@@ -131,18 +131,20 @@ export function locationSuite(newWorld: NewWorld): void {
       expect(timesOf(await phone.trail())).toEqual([start, start + TICK_MS]);
     });
 
-    test.each([400, -400])(
-      'L4: a clock moved %i days while offline costs no fix and no time',
-      async (days) => {
+    test.each([9600, 1, -1, -9600])(
+      'L4: a clock moved %i h while offline costs no fix and no time',
+      async (hours) => {
         const world = await newWorld();
         const phone = await world.addPhone();
         const start = world.clock.now();
         phone.settings.setAirplaneMode(true);
-        await world.clock.advance(2 * TICK_MS);
-        phone.settings.setClockError(days * DAY_MS);
-        await world.clock.advance(2 * TICK_MS);
+        await world.clock.advance(6 * TICK_MS);
+        phone.settings.setClockError(hours * HOUR_MS);
+        await world.clock.advance(6 * TICK_MS);
         await phone.goOnline();
-        expect(timesOf(await phone.trail())).toEqual([0, 1, 2, 3, 4].map((tick) => start + tick * TICK_MS));
+        expect(timesOf(await phone.trail())).toEqual(
+          Array.from({ length: 13 }, (_, tick) => start + tick * TICK_MS),
+        );
       },
     );
 
