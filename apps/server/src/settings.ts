@@ -15,13 +15,28 @@ function isAddressOrRange(proxy: string): boolean {
   return isIP(proxy) !== 0 || z.cidrv4().or(z.cidrv6()).safeParse(proxy).success;
 }
 
+/** The driver sends everything unencrypted unless told otherwise, so leaving the machine takes a choice. */
+function isLocalOrChoosesTls(databaseUrl: string): boolean {
+  const { hostname, searchParams } = new URL(databaseUrl);
+  const host = searchParams.get('host') ?? decodeURIComponent(hostname);
+  return host === '' || host.startsWith('/') || isLoopback(host) || searchParams.has('sslmode');
+}
+
 const variables = z.object({
   PORT: z.coerce.number(PORT_HINT).int(PORT_HINT).min(0, PORT_HINT).max(65535, PORT_HINT).default(8080),
   HOST: z.string().default('127.0.0.1'),
   FDM_DATA_DIR: z.string().optional(),
   XDG_DATA_HOME: z.string().optional(),
   DATABASE_URL: z
-    .url({ protocol: /^postgres(ql)?$/, error: 'must look like postgresql://user:password@host/database' })
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'must look like postgresql://user:password@host/database',
+      abort: true,
+    })
+    .refine(
+      isLocalOrChoosesTls,
+      'names another machine, so add ?sslmode=verify-full (or sslmode=disable, on a network that you trust)',
+    )
     .optional(),
   FDM_TLS_CERT: z.string().optional(),
   FDM_TLS_KEY: z.string().optional(),

@@ -20,6 +20,7 @@ describe('settings', () => {
       HOST: '0.0.0.0',
       FDM_TLS_PROXY: '10.0.0.0/8, ::1',
       FDM_PUBLIC_URL: 'https://fleet.example.com/',
+      DATABASE_URL: 'postgresql://op@db.example.com/fdm?sslmode=verify-full',
       FDM_PUSH: 'on',
       FDM_APK_URL: 'https://fleet.example.com/agent.apk',
       FDM_APK_CHECKSUM: CHECKSUM,
@@ -43,6 +44,8 @@ describe('settings', () => {
     [{ FDM_PUBLIC_URL: 'https://example.com/fleet' }, 'with no path'],
     [{ FDM_APK_URL: 'https://example.com/a.apk', FDM_APK_CHECKSUM: CHECKSUM }, 'needs FDM_PUBLIC_URL'],
     [{ FDM_APK_CHECKSUM: 'AB:CD' }, 'URL-safe base64'],
+    [{ DATABASE_URL: 'postgresql://op@db.example.com/fdm' }, 'add ?sslmode=verify-full'],
+    [{ DATABASE_URL: 'fdm' }, 'DATABASE_URL must look like'],
     [{ FDM_PUSH: 'maybe' }, 'FDM_PUSH must be on or off'],
   ])('refuses %o', (env, cause) => {
     expect(() => readSettings(env)).toThrow(cause);
