@@ -23,7 +23,9 @@ async function checkConsole(url: string): Promise<void> {
   const page = await (await fetchOk(`${url}/console/`)).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
   assert.ok(script, 'The console page loads no script');
-  assert.ok((await fetchOk(url + script)).headers.has('content-encoding'), 'The script is not compressed');
+  const reply = await fetchOk(url + script);
+  assert.ok(reply.headers.has('content-encoding'), 'The script is not compressed');
+  assert.ok(await reply.text(), 'The script is empty');
 }
 
 const folder = mkdtempSync(join(tmpdir(), 'fdm-install-'));

@@ -1,4 +1,5 @@
 import { isIPv6, type AddressInfo } from 'node:net';
+import { REQUEST_TIMEOUT_MS } from '@fdm/contract';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app.ts';
 import { acquirePostgres } from './cluster/index.ts';
@@ -36,7 +37,7 @@ export async function startServer(
     const database = await openDatabase(postgres.url);
     undo.push(() => database.close());
     const app = await buildApp({ database, settings, now, demo });
-    undo.push(async () => app.close());
+    undo.push(() => drain(app));
 
     if (settings.tlsProxies) refusePlainHttp(app);
     await app.register(webConsole, { settings, demo });
@@ -46,6 +47,12 @@ export async function startServer(
     await close();
     throw error;
   }
+}
+
+/** A phone that lost its signal in mid-request would hold the shutdown up, long after it has stopped waiting. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+  await app.close().finally(() => clearTimeout(cutOff));
 }
 
 async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { renameSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { clusterFolder, postmasterPid } from '../../src/cluster/postmaster.ts';
@@ -62,6 +64,17 @@ describe('faults', () => {
 
     expect((await server.stop('SIGTERM')).code).toBe(0);
     expect((await Promise.all(held)).map(({ items }) => items)).toEqual(Array(5).fill([]));
+    expect(postmasterPid(dataDir)).toBeNull();
+  });
+
+  it('stops with its database even when a client stalls in mid-request', async () => {
+    const dataDir = scratchFolder();
+    const server = await fdm.serve({ FDM_DATA_DIR: dataDir });
+    const headers = { 'content-type': 'application/json', 'content-length': 100, expect: '100-continue' };
+    const stalled = request(`${server.url}/auth/login`, { method: 'POST', headers }).on('error', () => {});
+    await once(stalled, 'continue');
+
+    expect((await server.stop('SIGTERM')).code).toBe(0);
     expect(postmasterPid(dataDir)).toBeNull();
   });
 });
