@@ -172,6 +172,18 @@ export class TestPhone extends Client {
   detail(): Promise<Device> {
     return this.company.manager.call('getDevice', { id: this.id });
   }
+
+  markLost(message?: string): Promise<Device> {
+    return this.company.manager.call('markLost', { id: this.id, body: { message } });
+  }
+
+  markFound(): Promise<Device> {
+    return this.company.manager.call('markFound', { id: this.id });
+  }
+
+  retire(): Promise<Device> {
+    return this.company.manager.call('retire', { id: this.id });
+  }
 }
 
 export class TestCompany {
@@ -228,6 +240,8 @@ export interface TestServer {
   logs: string[];
   anyone: Client;
   fetch(path: string, request?: RawRequest): Promise<Response>;
+  /** SQL as the operator runs it, over every company. */
+  sql<Row extends object = Record<string, unknown>>(text: string, ...values: unknown[]): Promise<Row[]>;
   /** With a manager and an employee, both signed in. */
   addCompany(name?: string): Promise<TestCompany>;
   close(): Promise<void>;
@@ -266,6 +280,7 @@ export async function startTestServer(
         },
       });
     },
+    sql: async (text, ...values) => (await database.ownerPool.query(text, values)).rows,
     async addCompany(name = 'Acme') {
       const row = await database.owner
         .insertInto('companies')
