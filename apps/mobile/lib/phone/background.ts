@@ -3,8 +3,9 @@ import { SECOND_MS } from '@fdm/contract';
 import type { LocationObject } from 'expo-location';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { DeviceControl, WAKE_TASK, type WakeEvent } from '../../modules/device-control';
-import { clock } from './clock';
+import { clock, timersRunning } from './clock';
 import { MOVEMENT_TASK, toReading } from './locator';
 import { PUSH_TASK, showNoticesWhileOpen } from './notifier';
 import { loadPhone } from './runtime';
@@ -24,7 +25,12 @@ async function runAgent(work: (agent: Agent) => Promise<void>): Promise<void> {
   }
 }
 
-defineTask<WakeEvent>(WAKE_TASK, ({ data }) => runAgent((agent) => agent.wake(data.reason)));
+defineTask<WakeEvent>(WAKE_TASK, async ({ data }) => {
+  await runAgent((agent) => agent.wake(data.reason));
+  // Once Expo has lost an event, as it can while it closes a JavaScript context, no later task in the process
+  // gets timers, and so none has a time limit. Such a wake stays unanswered, and Kotlin starts a new process.
+  await timersRunning();
+});
 
 defineTask<{ locations?: LocationObject[] }>(MOVEMENT_TASK, async ({ data }) => {
   const readings = data.locations?.map(toReading);
@@ -36,12 +42,13 @@ defineTask(PUSH_TASK, () => DeviceControl.wakeForPush());
 
 showNoticesWhileOpen();
 
-// This hears the network return only while JavaScript runs; Kotlin listens the rest of the time. It also
-// fires for every change of signal, so only a step from offline counts.
+// This fires for every change of signal, so only a step from offline counts. Behind the screen it would have
+// no timers and no wake lock, so there it is left to Kotlin.
 let wasOffline = false;
 function onNetwork({ isConnected, isInternetReachable }: NetworkState): void {
   const online = isInternetReachable ?? isConnected;
-  if (online && wasOffline) void runAgent((agent) => agent.wake('network'));
+  if (online && wasOffline && AppState.currentState === 'active')
+    void runAgent((agent) => agent.wake('network'));
   wasOffline = !online;
 }
 addNetworkStateListener(onNetwork);

@@ -1,6 +1,11 @@
 import type { Clock } from '@fdm/agent';
 import { randomUUID } from 'expo-crypto';
 
+/** Never settles while React Native has its timers paused. A delay of 0 would not be a timer. */
+export function timersRunning(): Promise<void> {
+  return clock.sleep(1);
+}
+
 export const clock: Clock = {
   now: () => Date.now(),
   random: () => Math.random(),

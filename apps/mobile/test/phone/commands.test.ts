@@ -23,11 +23,12 @@ test('C2: the manager sees Androidâ€™s reason for a refused erase, without Expoâ
   expect(error).toMatch(/^[\w ]+: SecurityException: Factory reset is not allowed on this phone$/);
 });
 
-test('an open app checks in when the network returns, and not on other changes', async () => {
+test('an app on screen checks in when the network returns, and not on other changes', async () => {
   const world = await fakeWorld();
   const phone = await world.addPhone();
   phone.openApp();
   await phone.agent.refresh();
+  latestApp().appState.currentState = 'active';
   const checkInsAfter = async (isInternetReachable: boolean) => {
     latestApp().reportNetwork({ isConnected: true, isInternetReachable });
     await world.clock.settle();
@@ -37,6 +38,10 @@ test('an open app checks in when the network returns, and not on other changes',
   expect(await checkInsAfter(true)).toBe(0);
   expect(await checkInsAfter(false)).toBe(0);
   expect(await checkInsAfter(true)).toBe(1);
+  expect(await checkInsAfter(true)).toBe(1);
+
+  latestApp().appState.currentState = 'background';
+  expect(await checkInsAfter(false)).toBe(1);
   expect(await checkInsAfter(true)).toBe(1);
 });
 

@@ -87,6 +87,25 @@ test('expo#49422: a task ends in time for the watchdog, even when storage never 
   expect(clock.now() - start).toBe(100 * SECOND_MS);
 });
 
+test('a wake with no timers does its work and stays unanswered, so that Kotlin restarts the process', async () => {
+  const { phone, clock } = await enrolled();
+  phone.openApp();
+  await phone.agent.refresh();
+  const wake = () => latestApp().tasks.get('fdm.wake')!({ data: { reason: 'tick' } });
+  const answered = jest.fn();
+
+  void wake().then(answered);
+  await clock.advance(MINUTE_MS);
+  expect(answered).toHaveBeenCalledTimes(1);
+
+  latestApp().timersPaused = true;
+  const wokenAt = clock.now();
+  void wake().then(answered);
+  await clock.advance(5 * MINUTE_MS);
+  expect(answered).toHaveBeenCalledTimes(1);
+  expect(Date.parse((await phone.detail()).lastCheckInAt!)).toBe(wokenAt);
+});
+
 test('expo#49495: starting the watch rejects once; commands go ahead, and the next tick tries again', async () => {
   const { phone, clock } = await enrolled();
   phone.kill();

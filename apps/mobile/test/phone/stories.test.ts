@@ -1,4 +1,5 @@
-// The agent's own stories, field cases E and L among them, told again through the app's real adapters.
+// The agent's own stories, field cases E, L and C among them, told again through the app's real adapters.
+import { commandSuite } from '../../../../packages/agent/test/suites/commands.ts';
 import { enrolmentSuite } from '../../../../packages/agent/test/suites/enrolment.ts';
 import { locationSuite } from '../../../../packages/agent/test/suites/location.ts';
 import { fakeWorld } from '../../../../packages/agent/test/support/world.ts';
@@ -8,3 +9,4 @@ jest.spyOn(console, 'warn').mockImplementation(() => undefined);
 
 enrolmentSuite(fakeWorld);
 locationSuite(fakeWorld);
+commandSuite(fakeWorld);

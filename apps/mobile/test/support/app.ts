@@ -13,6 +13,8 @@ export interface App {
   /** The phone beneath this JavaScript context. */
   ports: Ports;
   reportNetwork(state: NetworkState): void;
+  appState: { currentState: 'active' | 'background' };
+  timersPaused: boolean;
 }
 
 const agentPackage = jest.requireActual<typeof import('@fdm/agent')>('@fdm/agent');
@@ -33,7 +35,13 @@ export function loadFresh<Loaded>(mocks: Record<string, unknown>, load: () => Lo
 
 /** Starts the app from its entry file, and reaches its agent only in the ways that Android and the screens do. */
 function startApp(ports: Ports): Agent {
-  const app: App = { tasks: new Map(), ports, reportNetwork: () => undefined };
+  const app: App = {
+    tasks: new Map(),
+    ports,
+    reportNetwork: () => undefined,
+    appState: { currentState: 'background' },
+    timersPaused: false,
+  };
   latest = app;
   const runTask = async (name: string, data: unknown) => {
     const task = app.tasks.get(name);
@@ -59,8 +67,14 @@ function startApp(ports: Ports): Agent {
         addNetworkStateListener: (listener: App['reportNetwork']) => (app.reportNetwork = listener),
         getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
       },
+      'react-native/Libraries/AppState/AppState': {
+        default: Object.assign(app.appState, { addEventListener: () => ({ remove: () => undefined }) }),
+      },
       axios: libraries.axiosOver(ports),
-      '../../lib/phone/clock': { clock: ports.clock },
+      '../../lib/phone/clock': {
+        clock: ports.clock,
+        timersRunning: () => new Promise<void>((resolve) => app.timersPaused || resolve()),
+      },
       '../../modules/device-control': {
         WAKE_TASK: 'fdm.wake',
         DeviceControl: { ...libraries.kotlinSystem(ports), wakeForPush: () => wakeTask('push') },
