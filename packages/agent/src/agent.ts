@@ -15,9 +15,8 @@ import type { Agent, AgentStatus, WakeReason } from './types.ts';
 /** Make one for each JavaScript context, and share it between the screens and the background tasks. */
 export function createAgent(ports: Ports): Agent {
   const phone = new PhoneReader(ports);
-  const shared: Shared = { ports, phone, vault: new Vault(ports.secrets), publish };
+  const shared: Shared = { ports, phone, vault: new Vault(ports.secrets), handover: new Mutex(), publish };
   const current = new CurrentEnrolment(shared);
-  const enrolling = new Mutex();
   const listeners = new Set<(status: AgentStatus) => void>();
   let provisioned: ProvisioningExtras | undefined;
   let wakes = 0;
@@ -71,7 +70,7 @@ export function createAgent(ports: Ports): Agent {
     },
 
     enrol: (form, submit) =>
-      enrolling.runExclusive(async () => {
+      shared.handover.runExclusive(async () => {
         const previous = (await current.open())?.session;
         const standing = previous && standingOf(previous);
         if (standing === 'managed' || standing === 'held')
@@ -89,7 +88,7 @@ export function createAgent(ports: Ports): Agent {
 
     async stopRinging() {
       await ports.system.stopRinging();
-      await (await current.open())?.session.tryUpdate(() => ({ ringingUntil: null }));
+      await (await current.open())?.session.note(() => ({ ringingUntil: null }));
     },
 
     async locationAccess(cursor) {

@@ -32,6 +32,17 @@ export async function tolerate<T>(ports: Ports, step: string, work: Promise<T>):
   }
 }
 
+/** `tolerate`, for a step that gives no value. */
+export async function succeeds(ports: Ports, step: string, work: Promise<void>): Promise<boolean> {
+  return (
+    (await tolerate(
+      ports,
+      step,
+      work.then(() => true),
+    )) ?? false
+  );
+}
+
 /**
  * Runs `work` one call at a time. Callers that arrive during a run share the single run that follows it,
  * because the one under way may have started before their news.

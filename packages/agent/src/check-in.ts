@@ -1,7 +1,7 @@
-import { DAY_MS, routes, SECOND_MS, type CheckInReply } from '@fdm/contract';
+import { ApiError, DAY_MS, routes, SECOND_MS, type CheckInReply } from '@fdm/contract';
 import { coalesce, reasonOf, tolerate, within } from './async.ts';
 import { backOff } from './backoff.ts';
-import { isRefusal } from './http.ts';
+import { ForeignReply, isRefusal } from './http.ts';
 import { syncClock } from './location/clock-sync.ts';
 import type { SystemFacts } from './ports.ts';
 import type { Session } from './session.ts';
@@ -21,6 +21,12 @@ function saysTheSame(a: QueuedCheckIn, b: QueuedCheckIn): boolean {
 function enqueue(queue: QueuedCheckIn[], checkIn: QueuedCheckIn): QueuedCheckIn[] {
   const last = queue.at(-1);
   return [...(last && saysTheSame(last, checkIn) ? queue.slice(0, -1) : queue), checkIn].slice(-MAX_QUEUED);
+}
+
+/** Whether the trouble may lie in the check-in alone, and not in the network, the credential or the load. */
+function isFault(error: unknown): boolean {
+  if (error instanceof ForeignReply) return error.status < 500 && error.retryAfterS === undefined;
+  return error instanceof ApiError && !['unauthorized', 'rate_limited', 'unavailable'].includes(error.code);
 }
 
 function applyReply(state: State, reply: CheckInReply, phoneTime: number): Partial<State> {
@@ -45,8 +51,6 @@ function applyReply(state: State, reply: CheckInReply, phoneTime: number): Parti
 export class CheckIns {
   /** The server was reached by the last check-in, and could not take it. */
   faulted = false;
-  /** The freshest, when storage would not take it. A phone with a full disk must still check in. */
-  private unsaved: QueuedCheckIn | null = null;
   private lastReply: CheckInReply | null = null;
 
   constructor(private readonly session: Session) {}
@@ -57,20 +61,19 @@ export class CheckIns {
       takenAt: new Date(this.session.now()).toISOString(),
       unlockedCommandId: facts.unlockedCommandId ?? undefined,
     };
-    const saved = await this.session.tryUpdate((state) => ({ checkIns: enqueue(state.checkIns, checkIn) }));
-    this.unsaved = saved ? null : checkIn;
+    await this.session.note((state) => ({ checkIns: enqueue(state.checkIns, checkIn) }));
   }
 
   /** The reply to the freshest check-in, or null when the server could not be reached. */
   readonly send = coalesce(async (): Promise<CheckInReply | null> => {
     const { session } = this;
-    const queue = [...session.state.checkIns, ...(this.unsaved ? [this.unsaved] : [])];
+    const queue = session.state.checkIns;
     this.faulted = false;
     try {
       for (const checkIn of queue) await this.sendOne(checkIn, checkIn === queue.at(-1));
     } catch (error) {
       this.lastReply = null;
-      this.faulted = isRefusal(error, 'invalid_request') || isRefusal(error, 'internal');
+      this.faulted = isFault(error);
       await this.noteFailure(error);
     }
     return this.lastReply;
@@ -88,8 +91,7 @@ export class CheckIns {
       const reply = await session.api.call(routes.checkIn, { id: session.deviceId, body });
       const receivedAt = clock.now();
       this.lastReply = reply;
-      if (this.unsaved === checkIn) this.unsaved = null;
-      await session.tryUpdate((state) => ({
+      await session.note((state) => ({
         ...applyReply(state, reply, receivedAt),
         ...(pushToken && { pushTokenSentAt: Date.parse(reply.serverTime) }),
         checkIns: without(state),
@@ -97,7 +99,7 @@ export class CheckIns {
     } catch (error) {
       // An old check-in that the server will never take must not block the ones behind it.
       if (freshest || !isRefusal(error, 'invalid_request')) throw error;
-      await session.tryUpdate((state) => ({ checkIns: without(state) }));
+      await session.note((state) => ({ checkIns: without(state) }));
     }
   }
 
@@ -113,7 +115,7 @@ export class CheckIns {
   private async noteFailure(error: unknown): Promise<void> {
     const { session } = this;
     session.ports.warn?.('check in', reasonOf(error));
-    await session.tryUpdate((state) => ({
+    await session.note((state) => ({
       offlineSince: state.offlineSince ?? session.now(),
       credentialRefused: state.credentialRefused || isRefusal(error, 'unauthorized'),
       checkInBackoff: backOff(session.ports.clock, state.checkInBackoff, error),

@@ -13,7 +13,7 @@ import type { HttpRequest, Ports, Transport } from './ports.ts';
 /** A reply that our server did not write, such as a proxy's error or a captive portal's page. */
 export class ForeignReply extends Error {
   constructor(
-    status: number,
+    readonly status: number,
     readonly retryAfterS?: number,
   ) {
     super(`The reply (${status}) did not come from the management server`);

@@ -33,7 +33,7 @@ export async function listen({ ports, current, wake }: Listener, signal: AbortSi
       const askedAt = clock.now();
       // After a failure the request is not held, so that the network's return is noticed at once.
       const offer = await pullCommands(routine.session, failures > 0 ? 0 : MAX_WAIT_S, signal);
-      const isNews = offer.commands.some(({ id }) => !seen.includes(id));
+      const isNews = offer.some(({ id }) => !seen.includes(id));
       const handled = routine.commands.run(offer);
       if (isNews) void handled.then(() => wake('push'));
       else if (failures > 0) void wake('network');
@@ -41,7 +41,7 @@ export async function listen({ ports, current, wake }: Listener, signal: AbortSi
       const hurried = Math.abs(clock.now() - askedAt) < PAUSE_MS;
       if (isNews) await Promise.race([handled, clock.sleep(PAUSE_MS, signal)]);
       else if (hurried && failures === 0) await clock.sleep(PAUSE_MS, signal);
-      seen = offer.commands.map(({ id }) => id);
+      seen = offer.map(({ id }) => id);
       failures = 0;
     } catch (error) {
       if (signal.aborted) return;

@@ -65,13 +65,13 @@ export interface Reading {
   lng: number;
   /** Null or 0 when unknown. */
   accuracyM: number | null;
-  /** By the phone's clock. */
+  /** By the phone's clock or the satellites': Android does not say which. */
   timestamp: number;
   mocked: boolean;
 }
 
 export interface Locator {
-  /** May reject, and may never settle. */
+  /** A reading at most seconds old. May reject, and may never settle. */
   current(accuracy: 'balanced' | 'high'): Promise<Reading>;
   lastKnown(maxAgeMs: number): Promise<Reading | null>;
   /** Has Android pass a reading to `Agent.recordMovement` each time the phone moves this far. */

@@ -1,11 +1,11 @@
-import { SYSTEM_CALL_MS, tolerate, within } from './async.ts';
+import { succeeds, SYSTEM_CALL_MS, within } from './async.ts';
 import { policySteps } from './phone/policy.ts';
 import type { Session } from './session.ts';
 import { blankState } from './storage/state.ts';
 
 /** Follows a check-in reply that says `released`, and nothing else. Forgets all that was collected. */
 export async function beginRelease(session: Session): Promise<void> {
-  await session.update(({ deviceId, ownerLabel, msisdn, enrolledAt, ...kept }) => ({
+  await session.save(({ deviceId, ownerLabel, msisdn, enrolledAt, ...kept }) => ({
     ...blankState({ deviceId, ownerLabel, msisdn, enrolledAt }),
     standing: 'releasing',
     deviceState: 'retired',
@@ -21,25 +21,21 @@ export async function beginRelease(session: Session): Promise<void> {
 export async function finishRelease(session: Session): Promise<void> {
   const { ports, phone, shared } = session;
   const { clock, locator, system } = ports;
-  if (session.state.standing !== 'releasing') return;
-  const succeeds = async (work: Promise<void>): Promise<boolean> =>
-    (await tolerate(
-      ports,
-      'release',
-      within(clock, SYSTEM_CALL_MS, work).then(() => true),
-    )) ?? false;
+  if (!session.releasing) return;
+  const attempt = (work: Promise<void>): Promise<boolean> =>
+    succeeds(ports, 'release', within(clock, SYSTEM_CALL_MS, work));
 
   const steps = [
-    await succeeds(locator.stopWatching()),
-    await succeeds(system.clearLock()),
-    await succeeds(system.stopRinging()),
-    await succeeds(shared.vault.forget(session.deviceId)),
+    await attempt(locator.stopWatching()),
+    await attempt(system.clearLock()),
+    await attempt(system.stopRinging()),
+    await attempt(shared.vault.forget(session.deviceId)),
   ];
   const facts = await phone.applyPolicy('lift');
-  if (facts.role === 'admin') steps.push(await succeeds(system.removeAdmin()));
+  if (facts.role === 'admin') steps.push(await attempt(system.removeAdmin()));
   await phone.read();
   if (steps.includes(false) || policySteps(facts, 'lift').length > 0) return;
 
   await within(clock, SYSTEM_CALL_MS, system.stopTicking());
-  await session.update(() => ({ standing: 'released' }));
+  await session.save(() => ({ standing: 'released' }));
 }

@@ -37,7 +37,6 @@ export class Routine {
   private readonly watching = new Mutex();
   private readonly inventory = new Mutex();
   private readonly uploadFixes = coalesce(() => uploadFixes(this.session));
-  private readonly finishRelease = coalesce(() => finishRelease(this.session));
   private tickingEveryS: number | null = null;
 
   constructor(readonly session: Session) {
@@ -78,6 +77,10 @@ export class Routine {
     if (!added?.length) return;
     const inTouch = session.state.offlineSince === null && isVouchedFor(session.state, session.now());
     await (inTouch ? this.upload('frequent') : this.wake('movement'));
+  }
+
+  private finishRelease(): Promise<void> {
+    return this.session.shared.handover.runExclusive(() => finishRelease(this.session));
   }
 
   /** Null when the server was not reached. The check-in then stays queued. */

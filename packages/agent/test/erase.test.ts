@@ -120,6 +120,29 @@ test.each([
   expect([(await phone.latest(erase)).state, (await phone.detail()).state]).toEqual(['failed', 'active']);
 });
 
+test.each([30, -30])('an interrupted erase outlasts a clock moved by %i days', async (days) => {
+  const world = await fakeWorld();
+  const phone = await world.addPhone();
+  await interruptErase(phone);
+  phone.settings.setClockError(days * DAY_MS);
+  await world.clock.advance(TICK_MS);
+  await phone.goOnline();
+  expect(phone.screen.erased).toBe('device');
+});
+
+test('a failure is not reported while a full disk keeps the erase on record', async () => {
+  const world = await fakeWorld();
+  const phone = await world.addPhone({
+    observe: (name) => name === 'system.wipe' && (phone.faults.storageFull = true),
+  });
+  phone.faults.wipe = 'throws';
+  expect((await phone.command('erase')).state).toBe('executing');
+
+  delete phone.faults.wipe;
+  await world.clock.advance(TICK_MS);
+  expect(phone.screen.erased).toBe('device');
+});
+
 test('a phone shown as wiped that calls is given its erase again', async () => {
   const world = await fakeWorld();
   const phone = await world.addPhone();

@@ -70,10 +70,15 @@ describe('check-ins', () => {
     );
   });
 
-  test('that the server cannot take do not put the phone beyond a lock', async () => {
+  test.each<[string, Trouble]>([
+    ['refuses', { refuse: 'invalid_request' }],
+    ['fails on', { refuse: 'internal' }],
+    ['cannot find', { refuse: 'not_found' }],
+    ['answers in a newer form', { reply: { status: 200, body: { state: 'quarantined' } } }],
+  ])('that the server %s do not put the phone beyond a lock', async (_, trouble) => {
     const world = await fakeWorld();
     const phone = await world.addPhone();
-    world.api.misbehave({ route: 'checkIn', refuse: 'invalid_request' });
+    world.api.misbehave({ ...trouble, route: 'checkIn' });
     await phone.send('lock');
     await world.clock.advance(TICK_MS);
     expect(phone.screen.overlay?.held).toBe(true);

@@ -78,6 +78,19 @@ describe('the location policy', () => {
     expect(phone.callsTo('system.setControl')).toEqual([]);
   });
 
+  test('goes on using grants that outlast the move to Android 12, and can still lift them', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone({ mode: 'personal_profile', apiLevel: 30, allowed: false });
+    phone.state.apiLevel = 31;
+    await world.clock.advance(TICK_MS);
+    expect(await phone.detail()).toMatchObject({ locationPolicy: 'enforced', policyRefusals: [] });
+    expect(phone.callsTo('system.setControl')).toEqual([]);
+
+    await phone.retire();
+    await world.clock.advance(TICK_MS);
+    expect(phone.settings.setLocationAccess('denied')).toBe(true);
+  });
+
   test.each<[PhoneMode, string[]]>([
     ['fully_managed', ['battery']],
     ['company_profile', ['location', 'backgroundLocation', 'battery', 'overlay']],
@@ -125,6 +138,36 @@ describe('retirement', () => {
     phone.settings.setAdmin(true);
     await phone.agent.wake('tick');
     expect(phone.state.mode).toBe('admin');
+  });
+
+  test('that is still being tried does not undo a new enrolment', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.faults.refusedControls = ['uninstallBlocked'];
+    await phone.retire();
+    await world.clock.advance(TICK_MS);
+    phone.faults.refusedControls = [];
+
+    phone.openApp();
+    await phone.agent.enrol(
+      { msisdn: phone.line.msisdn, code: await world.newCode(phone.line) },
+      async (body) => {
+        const reply = await world.employee('enrol', { body });
+        void phone.agent.wake('tick');
+        return reply;
+      },
+    );
+    await world.clock.settle();
+    expect([phone.state.tick?.intervalS, phone.state.enforced.uninstallBlocked]).toEqual([900, true]);
+  });
+
+  test('of a phone that has lost its credential, and cannot hear of it, finds it collecting nothing', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.state.secrets = {};
+    await phone.retire();
+    await world.clock.advance(HOUR_MS);
+    expect([phone.callsTo('locator.current'), phone.state.watch]).toEqual([[], null]);
   });
 
   test('keeps trying to lift a control that the system refused to lift', async () => {

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@fdm/contract';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
-import { north, reading } from './support/readings.ts';
+import { north, reading, timesOf } from './support/readings.ts';
 import { fakeWorld, TICK_MS, type TestPhone } from './support/world.ts';
 
 /** Runs `scenario` once for each step at which the process can be killed, until one runs to its end. */
@@ -89,17 +89,67 @@ describe('a kill at any await', () => {
 });
 
 describe('with a full disk', () => {
-  test('a fix that was not saved is not counted as taken, and the buffer survives', async () => {
+  test('the buffer survives, and a fix that was not saved is not left counted as queued', async () => {
     const world = await fakeWorld();
     const phone = await world.addPhone();
     phone.settings.setAirplaneMode(true);
     await world.clock.advance(TICK_MS);
     const before = await phone.status();
     phone.faults.storageFull = true;
-    phone.openApp();
     await world.clock.advance(TICK_MS);
     await phone.agent.recordMovement([reading(world.clock.now(), 900)]);
     expect(await phone.status()).toEqual(before);
+  });
+
+  test.each([0, 400, -400])('a lost phone is still followed, with its clock %i days out', async (days) => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.faults.storageFull = true;
+    phone.settings.setClockError(days * DAY_MS);
+    await world.clock.advance(5 * MINUTE_MS);
+    const lostAt = world.clock.now();
+    await phone.markLost();
+    await phone.wakeByPush();
+    await world.clock.advance(4 * MINUTE_MS);
+
+    expect((await phone.history()).map(({ state }) => state)).toEqual(['done', 'done']);
+    expect(timesOf(await phone.trail()).slice(1)).toEqual([0, 2, 4].map((min) => lostAt + min * MINUTE_MS));
+  });
+
+  test('fixes that wait for the clock to be corrected are not sent until that can be saved', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.settings.setAirplaneMode(true);
+    phone.settings.setClockError(DAY_MS);
+    await world.clock.advance(HOUR_MS);
+    phone.faults.storageFull = true;
+    await phone.goOnline();
+    phone.settings.setClockError(DAY_MS + 30 * SECOND_MS);
+    await world.clock.advance(TICK_MS);
+    phone.faults.storageFull = false;
+    await world.clock.advance(TICK_MS);
+
+    const trail = await phone.trail();
+    expect([trail.length, new Set(trail.map(({ id }) => id)).size]).toEqual([7, 7]);
+  });
+
+  test('an unlock whose result was lost does not undo the lock that came after it', async () => {
+    const world = await fakeWorld();
+    const unlock = { id: '' };
+    let dropped = false;
+    const phone = await world.addPhone({
+      async transport(request) {
+        const isResult = (request.body as { state?: string } | undefined)?.state === 'done';
+        if (dropped || !isResult || !request.url.includes(unlock.id)) return world.api.transport(request);
+        dropped = true;
+        throw new Error('Connection reset');
+      },
+    });
+    phone.faults.storageFull = true;
+    unlock.id = (await phone.send('unlock')).id;
+    await phone.command('lock');
+    await world.clock.advance(TICK_MS);
+    expect([dropped, (await phone.detail()).locked, phone.screen.overlay?.held]).toEqual([true, true, true]);
   });
 
   test('the phone still checks in, locks and erases, and refuses what it could not run just once', async () => {
@@ -142,6 +192,31 @@ describe('storage', () => {
     await world.clock.advance(TICK_MS);
     expect((await phone.detail()).position?.lat).toBeCloseTo(north(900).lat, 3);
     expect((await phone.command('lock')).state).toBe('done');
+  });
+
+  test('that will not open leaves a phone that can be found, locked and erased', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.faults.storageBroken = true;
+    await world.clock.advance(TICK_MS);
+    expect(Date.parse((await phone.detail()).position!.takenAt)).toBe(world.clock.now());
+    expect((await phone.command('lock')).state).toBe('done');
+    await phone.command('erase');
+    expect(phone.screen.erased).toBe('device');
+  });
+
+  test('that opens again in the middle of a wake has lost nothing', async () => {
+    const world = await fakeWorld();
+    const phone: TestPhone = world.newPhone({
+      observe: (name) => name === 'system.readFacts' && delete phone.faults.storageBroken,
+    });
+    await phone.enrol(await world.addLine());
+    phone.settings.setAirplaneMode(true);
+    await world.clock.advance(HOUR_MS);
+    phone.openApp();
+    phone.faults.storageBroken = true;
+    await world.clock.advance(TICK_MS);
+    expect((await phone.status()).queuedFixes).toBe(4);
   });
 
   test('with a damaged state record keeps the buffered fixes', async () => {

@@ -10,7 +10,7 @@ const KEPT_MESSAGES = 20;
 export async function ring(session: Session): Promise<Outcome> {
   const { clock, system } = session.ports;
   const { muted } = await within(clock, SYSTEM_CALL_MS, system.ring(RING_S));
-  await session.tryUpdate(() => ({ ringingUntil: session.now() + RING_S * SECOND_MS }));
+  await session.note(() => ({ ringingUntil: session.now() + RING_S * SECOND_MS }));
   return done({ muted });
 }
 
@@ -22,7 +22,7 @@ export async function keepMessage(
 ): Promise<Outcome> {
   const { id, payload, issuedByName, issuedAt } = command;
   const message = { id, text: payload.message ?? '', from: issuedByName, at: Date.parse(issuedAt) };
-  await session.update(({ messages }) => ({
+  await session.save(({ messages }) => ({
     messages: [message, ...messages.filter((other) => other.id !== id)].slice(0, KEPT_MESSAGES),
   }));
   const { granted } = await session.phone.read();

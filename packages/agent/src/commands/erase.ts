@@ -1,4 +1,4 @@
-import { routes, SECOND_MS, WORDING, type Command } from '@fdm/contract';
+import { REQUEST_TIMEOUT_MS, routes, SECOND_MS, WORDING, type Command } from '@fdm/contract';
 import { reasonOf, tolerate, within } from '../async.ts';
 import { eraseScope, isAdminActive, wipeCall } from '../phone/mode.ts';
 import type { SystemFacts } from '../ports.ts';
@@ -12,17 +12,26 @@ const REPORT_MS = 3 * SECOND_MS;
 
 const EXPIRED = 'The erase expired before the phone could carry it out';
 
-export interface EraseOrder {
-  command: Command;
-  /** The server's time. */
-  now(): number;
-  uploadFixes(): Promise<void>;
+/**
+ * Whether the phone's clock cannot show that the erase is in date. Whoever holds the phone can move that clock,
+ * so it may put an erase off until the server is heard again, but only the server's time can end one.
+ */
+export function isClockInDoubt(session: Session, command: Command): boolean {
+  if (hasExpired(session, command)) return false;
+  const now = session.now();
+  return (
+    now < (session.state.clockSyncedAt ?? 0) - REQUEST_TIMEOUT_MS || now >= Date.parse(command.expiresAt)
+  );
 }
 
-function objection(session: Session, { command, now }: EraseOrder, facts: SystemFacts): string | null {
+function hasExpired({ state }: Session, command: Command): boolean {
+  return (state.clockSyncedAt ?? 0) >= Date.parse(command.expiresAt);
+}
+
+function objection(session: Session, command: Command, facts: SystemFacts): string | null {
   if (command.type !== 'erase' || command.deviceId !== session.deviceId || !session.bound)
     return 'This erase is not addressed to this enrolment';
-  if (now() >= Date.parse(command.expiresAt)) return EXPIRED;
+  if (hasExpired(session, command)) return EXPIRED;
   if (!isAdminActive(facts)) return WORDING.adminNotActive;
   const scope = eraseScope(facts);
   if (scope !== 'none' && scope !== command.payload.eraseScope)
@@ -32,37 +41,42 @@ function objection(session: Session, { command, now }: EraseOrder, facts: System
 
 /**
  * The only path to `DeviceSystem.wipe`. Success ends the process, so there is no outcome but failure; null
- * means that Android took the call and has yet to act on it.
+ * means that the erase still stands, and will be tried again.
  */
-export async function erase(session: Session, order: EraseOrder): Promise<Outcome | null> {
+export async function erase(
+  session: Session,
+  command: Command,
+  uploadFixes: () => Promise<void>,
+): Promise<Outcome | null> {
   const { ports } = session;
-  const { command } = order;
   const briefly = <T>(step: string, ms: number, work: Promise<T>): Promise<T | undefined> =>
     tolerate(ports, step, within(ports.clock, ms, work));
 
   const facts = await session.phone.read();
-  const early = objection(session, order, facts);
+  const early = objection(session, command, facts);
   if (early) return failed(early);
   const call = wipeCall(facts);
   if (!call) return failed('From Android 14, a device admin app cannot erase the phone');
+  if (isClockInDoubt(session, command)) return null;
 
   // Saved first: once the server has heard `executing`, it takes silence to mean that the phone is erased.
   await briefly(
     'save the erase',
     SAVE_MS,
-    session.update(() => ({ pendingErase: command })),
+    session.note(() => ({ pendingErase: command })),
   );
-  await briefly('last fixes', LAST_FIXES_MS, order.uploadFixes());
+  await briefly('last fixes', LAST_FIXES_MS, uploadFixes());
   const report = session.api.call(routes.reportCommand, { id: command.id, body: { state: 'executing' } });
   const onServer = await briefly('report the erase', REPORT_MS, report);
   if (onServer?.state === 'failed' || onServer?.state === 'expired') return failed(onServer.error ?? EXPIRED);
 
-  const late = objection(session, order, facts);
+  const late = objection(session, command, facts);
   if (late) return failed(late);
+  if (isClockInDoubt(session, command)) return null;
   try {
     await ports.system.wipe({
       call,
-      notAfter: ports.clock.now() + Date.parse(command.expiresAt) - order.now(),
+      notAfter: ports.clock.now() + Date.parse(command.expiresAt) - session.now(),
     });
     return null;
   } catch (error) {

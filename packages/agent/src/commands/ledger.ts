@@ -23,7 +23,7 @@ export class Ledger {
   /** Records that a command is about to run, and says whether that was saved. */
   begin({ id, expiresAt }: Command): Promise<boolean> {
     const record = { id, expiresAt: Date.parse(expiresAt), report: null, reported: false };
-    return this.session.tryUpdate(({ commands, clockSyncedAt }) => ({
+    return this.session.note(({ commands, clockSyncedAt }) => ({
       commands: [
         ...commands.filter((other) => other.id !== id && !isForgettable(other, clockSyncedAt ?? 0)),
         record,
@@ -40,18 +40,13 @@ export class Ledger {
     );
   }
 
-  /** Saves the result, forgetting a failed erase in the same write. With a full disk it is sent directly. */
-  async finish(command: Command, outcome: Outcome): Promise<void> {
-    const { id } = command;
-    const record = { id, expiresAt: Date.parse(command.expiresAt), ...outcome, reported: false };
-    const saved = await this.session.tryUpdate(({ commands, pendingErase }) => ({
+  /** Records the result, and forgets a failed erase in the same write. */
+  async finish({ id, expiresAt }: Command, outcome: Outcome): Promise<void> {
+    const record = { id, expiresAt: Date.parse(expiresAt), ...outcome, reported: false };
+    await this.session.note(({ commands, pendingErase }) => ({
       commands: [...commands.filter((other) => other.id !== id), record],
       pendingErase: pendingErase?.id === id ? null : pendingErase,
     }));
-    // An erase that is still on record will be resumed, so the manager must not be told that it failed.
-    if (saved || this.session.state.pendingErase?.id === id || outcome.fixId) return;
-    await this.starting.get(id);
-    await this.send(id, outcome.report);
   }
 
   /** The server is still offering a command whose result it seemed to have taken. */
@@ -64,6 +59,8 @@ export class Ledger {
     const { commands, fixes } = this.session.state;
     for (const { id, report, reported, fixId } of commands) {
       if (!report || reported || (fixId && fixes.some(({ fix }) => fix.id === fixId))) continue;
+      // An erase that is still in storage will be resumed, so the manager must not be told that it failed.
+      if (this.session.stored?.pendingErase?.id === id) continue;
       await this.starting.get(id);
       await this.send(id, report).catch((error: unknown) => {
         // The server will ask again if it wants it. Meanwhile one refusal must not block the results behind it.
@@ -78,7 +75,7 @@ export class Ledger {
   }
 
   private mark(id: string, reported: boolean): Promise<boolean> {
-    return this.session.tryUpdate(({ commands }) => ({
+    return this.session.note(({ commands }) => ({
       commands: commands.map((record) => (record.id === id ? { ...record, reported } : record)),
     }));
   }

@@ -1,4 +1,4 @@
-import { WORDING, type Command, type LockMeans } from '@fdm/contract';
+import { MINUTE_MS, WORDING, type Command, type LockMeans } from '@fdm/contract';
 import { SYSTEM_CALL_MS, within } from '../async.ts';
 import { isAdminActive, isCompanyOwned } from '../phone/mode.ts';
 import { canShowOverlay } from '../phone/rights.ts';
@@ -36,8 +36,10 @@ function judge(plan: LockPlan, facts: SystemFacts, shownAs?: LockMeans[]): Outco
 /** Replies can overtake each other, so a lock or unlock acts only if no later one has. */
 async function isLatest(session: Session, command: Command): Promise<boolean> {
   const issuedAt = Date.parse(command.issuedAt);
-  if (issuedAt < (session.state.lockChangeIssuedAt ?? -Infinity)) return false;
-  await session.tryUpdate(() => ({ lockChangeIssuedAt: issuedAt }));
+  const last = session.state.lockChangeIssuedAt ?? -Infinity;
+  // One dated in the future came from a server whose clock was wrong, and must not block those after it.
+  if (issuedAt < last && last < session.now() + MINUTE_MS) return false;
+  await session.note(() => ({ lockChangeIssuedAt: issuedAt }));
   return true;
 }
 

@@ -1,5 +1,5 @@
 import { SECOND_MS, type Command, type CommandType } from '@fdm/contract';
-import { tolerate, within } from '../async.ts';
+import { succeeds, within } from '../async.ts';
 import type { Ports } from '../ports.ts';
 
 const TITLES: Record<CommandType, string> = {
@@ -12,14 +12,8 @@ const TITLES: Record<CommandType, string> = {
 };
 
 /** The agent never acts unseen, and Android demotes pushes that show nothing. Says whether Android took it. */
-export async function announce(ports: Ports, { id, type, payload, issuedByName }: Command): Promise<boolean> {
+export function announce(ports: Ports, { id, type, payload, issuedByName }: Command): Promise<boolean> {
   const body = type === 'message' ? (payload.message ?? '') : `Sent by ${issuedByName}, your fleet manager`;
   const shown = within(ports.clock, 2 * SECOND_MS, ports.notifier.show({ id, title: TITLES[type], body }));
-  return (
-    (await tolerate(
-      ports,
-      'notify',
-      shown.then(() => true),
-    )) ?? false
-  );
+  return succeeds(ports, 'notify', shown);
 }

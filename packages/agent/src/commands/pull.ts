@@ -13,13 +13,6 @@ import { syncClock } from '../location/clock-sync.ts';
 import type { Session } from '../session.ts';
 import { failed } from './outcome.ts';
 
-/** The commands of one pull, oldest first. */
-export interface Offer {
-  commands: Command[];
-  /** The server's time, from the reply itself, so that it is right even when storage is full. */
-  now(): number;
-}
-
 /** Commands are read one by one, so that a kind from a newer release cannot hide a lock or an erase. */
 const pullRoute = {
   ...routes.pullCommands,
@@ -35,8 +28,8 @@ async function declineUnknown({ api, ports }: Session, id: string): Promise<void
   );
 }
 
-/** With `waitS`, the server holds the request until there is a command. */
-export async function pullCommands(session: Session, waitS = 0, signal?: AbortSignal): Promise<Offer> {
+/** Oldest first. With `waitS`, the server holds the request until there is a command. */
+export async function pullCommands(session: Session, waitS = 0, signal?: AbortSignal): Promise<Command[]> {
   const { clock } = session.ports;
   const reply = await session.api.call(
     pullRoute,
@@ -51,6 +44,6 @@ export async function pullCommands(session: Session, waitS = 0, signal?: AbortSi
     if (!command) void declineUnknown(session, item.id);
     else if (command.deviceId === session.deviceId) commands.push(command);
   }
-  if (commands.length > 0) await session.tryUpdate((state) => syncClock(state, serverTime, receivedAt));
-  return { commands, now: () => serverTime + Math.max(0, clock.now() - receivedAt) };
+  if (commands.length > 0) await session.note((state) => syncClock(state, serverTime, receivedAt));
+  return commands;
 }

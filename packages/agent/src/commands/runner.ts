@@ -1,15 +1,14 @@
-import { REQUEST_TIMEOUT_MS, type Command } from '@fdm/contract';
+import type { Command } from '@fdm/contract';
 import { Mutex } from 'async-mutex';
 import { reasonOf, tolerate } from '../async.ts';
 import type { Session } from '../session.ts';
 import { keepMessage, ring } from './alerts.ts';
-import { erase } from './erase.ts';
+import { erase, isClockInDoubt } from './erase.ts';
 import { Ledger } from './ledger.ts';
 import { locate } from './locate.ts';
 import { lock, LOCK_WITHDRAWN, unlock } from './lock.ts';
 import { announce } from './notice.ts';
 import { failed, type Outcome } from './outcome.ts';
-import type { Offer } from './pull.ts';
 
 function changesLock({ type }: Command): boolean {
   return type === 'lock' || type === 'unlock';
@@ -29,19 +28,17 @@ export class CommandRunner {
   }
 
   /** Resolves when every command has a result and has been reported as far as the network allows. */
-  async run(offer: Offer): Promise<void> {
-    await Promise.all(offer.commands.map((command) => this.runAndReport(command, offer)));
+  async run(offer: Command[]): Promise<void> {
+    await Promise.all(offer.map((command) => this.runAndReport(command, offer)));
   }
 
   /** Carries on with an erase that a kill or a restart interrupted. Needs no network. */
   async resumeErase(): Promise<void> {
-    const { pendingErase, clockSyncedAt } = this.session.state;
-    // A clock that has been set back cannot show that the erase is still in date. The server will say.
-    if (!pendingErase || this.session.now() < (clockSyncedAt ?? 0) - REQUEST_TIMEOUT_MS) return;
-    await this.run({ commands: [pendingErase], now: () => this.session.now() });
+    const { pendingErase } = this.session.state;
+    if (pendingErase && !isClockInDoubt(this.session, pendingErase)) await this.run([pendingErase]);
   }
 
-  private runAndReport(command: Command, offer: Offer): Promise<void> {
+  private runAndReport(command: Command, offer: Command[]): Promise<void> {
     const { ports } = this.session;
     const work = async (): Promise<void> => {
       const runOnce = (): Promise<void> => this.runOnce(command, offer);
@@ -56,7 +53,7 @@ export class CommandRunner {
     return run;
   }
 
-  private async runOnce(command: Command, offer: Offer): Promise<void> {
+  private async runOnce(command: Command, offer: Command[]): Promise<void> {
     const { ledger, session } = this;
     if (!session.bound) return;
     const record = ledger.find(command.id);
@@ -69,18 +66,18 @@ export class CommandRunner {
         failed('The app was stopped while starting to ring, so it may not have rung'),
       );
 
-    // Lock, unlock and erase go ahead unrecorded: filling the disk must not protect a thief.
-    const vital = changesLock(command) || command.type === 'erase';
-    if (!record && !(await ledger.begin(command)) && !vital)
+    // The others go ahead unrecorded: a repeat does no harm, and filling the disk must not protect a thief.
+    const needsRecord = command.type === 'ring' || command.type === 'message';
+    if (!record && !(await ledger.begin(command)) && needsRecord)
       return ledger.finish(command, failed('The phone could not save this command. Its storage may be full'));
 
     const outcome = await this.execute(command, offer).catch((error: unknown) => failed(reasonOf(error)));
     if (outcome) await ledger.finish(command, outcome);
   }
 
-  private async execute(command: Command, offer: Offer): Promise<Outcome | null> {
+  private async execute(command: Command, offer: Command[]): Promise<Outcome | null> {
     const { session } = this;
-    const later = offer.commands.slice(offer.commands.indexOf(command) + 1);
+    const later = offer.slice(offer.indexOf(command) + 1);
     if (command.type === 'lock' && later.some(({ type }) => type === 'unlock')) return failed(LOCK_WITHDRAWN);
 
     const notified = announce(session.ports, command);
@@ -98,7 +95,7 @@ export class CommandRunner {
         return keepMessage(session, command, notified);
       case 'erase':
         await notified;
-        return erase(session, { command, now: offer.now, uploadFixes: this.uploadFixes });
+        return erase(session, command, this.uploadFixes);
     }
   }
 }

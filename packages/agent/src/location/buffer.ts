@@ -10,6 +10,10 @@ import {
 import type { Reading } from '../ports.ts';
 import type { Session } from '../session.ts';
 import type { BufferedFix, State } from '../storage/schema.ts';
+import { likelyTime } from './clock-sync.ts';
+
+/** `fresh` is a reading that Android made on request, and so at this moment. */
+export type Sample = Reading & { fresh?: true };
 
 type Recent = State['recentReadings'][number];
 
@@ -53,14 +57,14 @@ function stamp(id: string, reading: Reading, takenAt: number, now: number): Buff
   return { fix: { ...fix, source: 'fused', ...(mocked && { mocked }) }, stampedAt: now };
 }
 
-/** Saves the readings that are news, and returns them. Past 500 fixes the oldest are dropped and counted. */
+/** Keeps the readings that are news, and returns them. Past 500 fixes the oldest are dropped and counted. */
 export async function bufferReadings(
   session: Session,
-  readings: Reading[],
+  readings: Sample[],
   origin: 'asked' | 'watch',
 ): Promise<BufferedFix['fix'][]> {
   const added: BufferedFix[] = [];
-  await session.update((state) => {
+  await session.note((state) => {
     if (!session.collecting) return {};
     const now = session.now();
     const recent = [...state.recentReadings];
@@ -68,7 +72,8 @@ export async function bufferReadings(
 
     for (const reading of readings.filter(isWellFormed).sort((a, b) => a.timestamp - b.timestamp)) {
       const summary = summarise(reading);
-      const takenAt = Math.round(reading.timestamp + state.clockOffsetMs);
+      const otherwise = reading.fresh ? now : reading.timestamp;
+      const takenAt = Math.round(likelyTime(reading.timestamp + state.clockOffsetMs, otherwise, now));
       if (isRepeat(summary, recent) || predatesEnrolment(takenAt, now, state)) continue;
       if (origin === 'watch' && addsNothing(summary, recent)) continue;
       recent.push(summary);

@@ -14,6 +14,15 @@ export function isVouchedFor({ clockSyncedAt }: State, stamp: number | null): bo
   return stamp === null || (clockSyncedAt !== null && isBetween(stamp, clockSyncedAt, clockSyncedAt));
 }
 
+/**
+ * Android dates a reading by the phone's clock or by the satellites', and does not say which. Only the first
+ * needs correcting, so a reading that is current just as it stands, and not once corrected, is left alone.
+ */
+export function likelyTime(corrected: number, uncorrected: number, now: number): number {
+  const isCurrent = (time: number): boolean => Math.abs(now - time) <= MINUTE_MS;
+  return isCurrent(uncorrected) && !isCurrent(corrected) ? uncorrected : corrected;
+}
+
 /** A clock that was put forward leaves the widest gap between its readings; one put back, the narrowest. */
 function gapOfChange(readings: number[], error: number): number {
   const gaps = readings.slice(1).map((time, index) => (time - (readings[index] ?? time)) * -Math.sign(error));
@@ -39,7 +48,8 @@ function settleFixes(state: State, serverTime: number, error: number): BufferedF
     if (isVouchedFor(state, stampedAt)) return { fix, stampedAt: null };
     // After several changes neither guess may fit, and the earliest time that does is the safest.
     previous = guesses.find((time) => isBetween(time, previous, latest)) ?? previous;
-    const takenAt = new Date(Date.parse(fix.takenAt) + previous - stampedAt).toISOString();
+    const stamped = Date.parse(fix.takenAt);
+    const takenAt = new Date(likelyTime(stamped + previous - stampedAt, stamped, previous)).toISOString();
     return { fix: { ...fix, takenAt }, stampedAt: null };
   });
 }

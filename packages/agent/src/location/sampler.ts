@@ -1,21 +1,18 @@
 import { CHECK_IN_INTERVAL_S, MINUTE_MS, MOVEMENT_M, SECOND_MS } from '@fdm/contract';
 import { SYSTEM_CALL_MS, tolerate, within } from '../async.ts';
 import { canLocateInBackground, hasLocationPermission } from '../phone/policy.ts';
-import type { Reading, SystemFacts } from '../ports.ts';
+import type { SystemFacts } from '../ports.ts';
 import type { Session } from '../session.ts';
 import type { WakeReason } from '../types.ts';
-import { bufferReadings } from './buffer.ts';
+import { bufferReadings, type Sample } from './buffer.ts';
 
 const FIX_TIMEOUT_MS = 25 * SECOND_MS;
 
 /** A fresh reading or, failing that, Android's last one with its own time. Null when there is neither. */
-export async function takeReading(
-  { ports }: Session,
-  accuracy: 'balanced' | 'high',
-): Promise<Reading | null> {
+export async function takeReading({ ports }: Session, accuracy: 'balanced' | 'high'): Promise<Sample | null> {
   const { clock, locator } = ports;
   const fresh = await tolerate(ports, 'fix', within(clock, FIX_TIMEOUT_MS, locator.current(accuracy)));
-  if (fresh) return fresh;
+  if (fresh) return { ...fresh, fresh: true };
   const cached = within(clock, SYSTEM_CALL_MS, locator.lastKnown(CHECK_IN_INTERVAL_S * SECOND_MS));
   return (await tolerate(ports, 'last known fix', cached)) ?? null;
 }
@@ -50,13 +47,13 @@ export async function keepWatching(session: Session, facts: SystemFacts): Promis
   if (session.state.watchedIn === watchedIn) return;
   if (!possible) {
     await tolerate(session.ports, 'stop watching', within(clock, SYSTEM_CALL_MS, locator.stopWatching()));
-    return session.update(() => ({ watchedIn }));
+    return session.save(() => ({ watchedIn }));
   }
-  await session.update(() => ({ watchedIn }));
+  await session.save(() => ({ watchedIn }));
   try {
     await within(clock, SYSTEM_CALL_MS, locator.watchMovement(MOVEMENT_M));
   } catch (error) {
-    await session.update(() => ({ watchedIn: null }));
+    await session.save(() => ({ watchedIn: null }));
     throw error;
   }
 }

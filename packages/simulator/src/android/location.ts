@@ -86,7 +86,7 @@ export class LocationService implements Locator {
       watch.last = from;
       return;
     }
-    const sinceMs = watch.last ? phoneTime(machine) - watch.last.timestamp : Infinity;
+    const sinceMs = watch.last ? this.readingTime() - watch.last.timestamp : Infinity;
     if (sinceMs >= 0 && sinceMs < MINUTE_MS) {
       this.cancelRecheck = machine.clock.schedule(MINUTE_MS - sinceMs, () => this.reportMovement());
       return;
@@ -103,6 +103,10 @@ export class LocationService implements Locator {
     );
   }
 
+  private readingTime(): number {
+    return this.machine.faults.satelliteTime ? this.machine.clock.now() : phoneTime(this.machine);
+  }
+
   private sense(accuracy: 'balanced' | 'high'): Reading {
     const { state, random } = this.machine;
     const accuracyM = ACCURACY_M[state.granted.fineLocation ? accuracy : 'approximate'];
@@ -111,7 +115,7 @@ export class LocationService implements Locator {
       lat: state.position.lat + noise(),
       lng: state.position.lng + noise(),
       accuracyM,
-      timestamp: phoneTime(this.machine),
+      timestamp: this.readingTime(),
       mocked: state.mockLocation,
     };
     return state.lastReading;

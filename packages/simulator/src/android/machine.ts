@@ -10,7 +10,11 @@ export interface Faults {
   watchRejections?: number;
   /** The watch says that it has started, and delivers nothing. */
   watchSilent?: boolean;
+  /** Readings carry the satellites' time, whatever the phone's clock says. */
+  satelliteTime?: boolean;
   storageFull?: boolean;
+  /** The database will not open, so reads fail as well as writes. */
+  storageBroken?: boolean;
   secretReadFailures?: number;
   pushTokenHangs?: boolean;
   lockHangs?: boolean;

@@ -5,15 +5,18 @@ import { ANDROID_VERSIONS } from './state.ts';
 const MAX_VALUE_CHARS = 2 * 1024 * 1024;
 const MAX_STORE_CHARS = 6 * 1024 * 1024;
 const MAX_NOTIFICATIONS = 24;
+const BROKEN = 'unable to open database file';
 
 export function store({ state, faults }: Machine): Store {
   return {
     async get(key) {
+      if (faults.storageBroken) throw new Error(BROKEN);
       const value = state.store[key] ?? null;
       if (value && value.length > MAX_VALUE_CHARS) throw new Error('Row too big to fit into CursorWindow');
       return value;
     },
     async set(entries) {
+      if (faults.storageBroken) throw new Error(BROKEN);
       const next = { ...state.store, ...entries };
       const size = Object.values(next).reduce((sum, value) => sum + value.length, 0);
       if (faults.storageFull || size > MAX_STORE_CHARS) throw new Error('database or disk is full');
