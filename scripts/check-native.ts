@@ -2,6 +2,7 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { checkFace, checkResources } from './native/agreement.ts';
+import { checkErasePath } from './native/erase-path.ts';
 import { kotlinTools, lintKotlin, testRules } from './native/kotlin.ts';
 import { CACHE } from './native/paths.ts';
 import { checkClasses, checkPermissions, checkProject, prebuild } from './native/project.ts';
@@ -21,6 +22,7 @@ await mkdir(CACHE, { recursive: true });
 const scratch = await mkdtemp(join(CACHE, 'native-'));
 try {
   await check('Kotlin and TypeScript declare the same things', checkFace);
+  await check('one way leads to the erase call', checkErasePath);
   await check('every resource named exists', checkResources);
   await check('every class in the manifest exists', checkClasses);
   await check('expo prebuild and autolinking', async () => {
