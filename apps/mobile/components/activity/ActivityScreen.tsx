@@ -1,47 +1,36 @@
-import { COMMAND_TYPES, LOCATION_OUTCOMES, type AuditEvent } from '@fdm/contract';
+import type { AuditEvent } from '@fdm/contract';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CARD_FACE, Empty, Item, ListScreen, Missing, OfflineBanner, Tap, Text } from '@/components/ui';
 import { ACTION_LOOKS } from '@/lib/constants/activity';
-import { COMMAND_LOOKS } from '@/lib/constants/commands';
-import { LOCATION_LABELS } from '@/lib/constants/devices';
 import { useActivity } from '@/lib/hooks/use-activity';
 import { useNow } from '@/lib/hooks/use-now';
+import { useWide } from '@/lib/hooks/use-wide';
 import { ClockCounterClockwiseIcon } from '@/lib/theme/icons';
+import { describeEvent } from '@/lib/utils/activity-words';
 import { formatDateTime } from '@/lib/utils/format';
-
-function titleOf({ action, detail }: AuditEvent): string {
-  const { label } = ACTION_LOOKS[action];
-  if (!action.startsWith('command.')) return label;
-  const type = COMMAND_TYPES.find((known) => known === detail.type);
-  if (type === 'erase' && action === 'command.done') return 'Erase started on the phone; silent since';
-  return (type ? COMMAND_LOOKS[type].label : 'Command') + label;
-}
-
-function valueOf(value: AuditEvent['detail'][string] | undefined): string {
-  if (typeof value === 'boolean') return value ? 'On' : 'Off';
-  const outcome = LOCATION_OUTCOMES.find((known) => known === value);
-  return outcome ? LOCATION_LABELS[outcome] : String(value ?? 'Not set');
-}
-
-function noteOf({ detail }: AuditEvent): string | null {
-  if (detail.error) return String(detail.error);
-  return 'to' in detail ? `${valueOf(detail.from)} → ${valueOf(detail.to)}` : null;
-}
 
 const EventRow = memo(function EventRow({ item: event }: { item: AuditEvent }): ReactElement {
   const now = useNow();
+  const wide = useWide();
   const { icon, tone } = ACTION_LOOKS[event.action];
-  const note = noteOf(event);
-  const actor = event.actorName ?? (event.deviceId ? null : 'the platform operator');
+  const { title, note, actor } = describeEvent(event);
+  const stamp = (
+    <Text variant="caption" tone="quiet" className="max-w-full">
+      {formatDateTime(event.at, now)}
+      {actor && ` · ${actor}`}
+    </Text>
+  );
   const content = (
-    <Item icon={icon} tone={tone} title={titleOf(event)}>
-      <Text variant="small">{[event.targetLabel, note].filter(Boolean).join(' · ')}</Text>
-      <Text variant="caption" tone="quiet">
-        {formatDateTime(event.at, now)}
-        {actor && ` · by ${actor}`}
-      </Text>
+    <Item icon={icon} tone={tone} title={title} aside={wide && stamp}>
+      {event.targetLabel ? <Text variant="small">{event.targetLabel}</Text> : null}
+      {note ? (
+        <Text variant="small" tone="quiet">
+          {note}
+        </Text>
+      ) : null}
+      {!wide && stamp}
     </Item>
   );
   const face = `${CARD_FACE} p-3.5`;
@@ -58,7 +47,8 @@ export function ActivityScreen(): ReactElement {
   return (
     <ListScreen
       title="Activity"
-      subtitle="Who did what, newest first. Nobody can edit it."
+      width="wide"
+      subtitle="Who did what, newest first. It cannot be edited."
       banner={<OfflineBanner query={query} />}
       onRefresh={query.refetch}
       items={items}

@@ -9,8 +9,7 @@ import { useDeviceChange } from '@/lib/hooks/use-devices';
 import { useNow } from '@/lib/hooks/use-now';
 import { ArchiveIcon, CheckCircleIcon, LockOpenIcon, SirenIcon } from '@/lib/theme/icons';
 import { describeCommand, lastSeen } from '@/lib/utils/command-words';
-import { describeStanding, isErasing } from '@/lib/utils/device-words';
-import { formatTime } from '@/lib/utils/format';
+import { describePinUnlock, describeStanding, isErasing } from '@/lib/utils/device-words';
 import { confirmByTouch } from '@/lib/utils/haptics';
 import { SendFailure, type Asking, type Question } from './dialogs/ActionDialog';
 import { FoundDialog, RetireDialog, UnlockDialog } from './dialogs/Confirmations';
@@ -72,19 +71,15 @@ export function Controls({
   const missing = device.lost || device.held || (device.erase !== null && !erasing);
   const buttons = BUTTONS.filter(({ type }) => !retired || (device.held && type === 'erase'));
   const standing = describeStanding(device, history, now);
+  const unlocked = describePinUnlock(device, now);
   const { sent } = sender;
-  const progress = sent && sent.type !== 'erase' && describeCommand(sent, device, now);
+  const progress = sent && !erasing && sent.type !== 'erase' && describeCommand(sent, device, now);
   const Asked = question && DIALOGS[question];
 
   return (
     <>
-      {device.lost && device.pinUnlockedAt && !device.locked && (
-        <Notice
-          tone="warning"
-          icon={LockOpenIcon}
-          title="Unlocked on the phone. Has it been found?"
-          body={`At ${formatTime(device.pinUnlockedAt, now)} it reported that the lock was cleared, which takes its PIN if it has one. Check with the employee; if it was not them, lock it again or erase it.`}
-        >
+      {unlocked && (
+        <Notice {...unlocked} icon={LockOpenIcon}>
           <Button
             kind="outline"
             label="Yes, it is found"
@@ -113,7 +108,8 @@ export function Controls({
                 label={label}
                 icon={COMMAND_LOOKS[type].icon}
                 kind={type === 'locate' ? 'primary' : type === 'erase' ? 'caution' : 'outline'}
-                className="grow basis-[40%]"
+                stacked={buttons.length > 1}
+                className="grow basis-[30%]"
                 disabled={offline || erasing}
                 busy={!question && sender.pending?.type === type}
                 onPress={() => (type === 'locate' || type === 'ring' ? sender.send({ type }) : ask(type))}
@@ -121,7 +117,12 @@ export function Controls({
             ))}
           </View>
         )}
-        {sent && progress && !standing.some(({ body }) => body === progress) && (
+        {erasing && buttons.length > 0 && (
+          <Text variant="caption" tone="quiet">
+            An erase cannot be withdrawn, and the phone takes no further commands.
+          </Text>
+        )}
+        {sent && progress && !standing.some(({ body }) => body.startsWith(progress)) && (
           <Notice
             urgent
             tone={PROGRESS_LOOKS[sent.state].tone}

@@ -1,7 +1,7 @@
 import { formatMsisdn, type Device } from '@fdm/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { History } from '@/components/commands/History';
 import { ListScreen, Missing, OfflineBanner, Rise, Screen, Segments } from '@/components/ui';
 import { queryClient } from '@/lib/api/cache';
@@ -9,12 +9,13 @@ import { isNotAvailable } from '@/lib/api/errors';
 import { useCommandHistory } from '@/lib/hooks/use-commands';
 import { useDevice } from '@/lib/hooks/use-devices';
 import { useOffline } from '@/lib/hooks/use-offline';
+import { useWide } from '@/lib/hooks/use-wide';
 import { Controls } from './Controls';
 import { DeviceInfo, ProtectionCard } from './Facts';
 import { AppRow, useInstalledApps } from './InstalledApps';
 import { LocationCard } from './LocationCard';
 
-const ROOM_FOR_TWO_COLUMNS = 900;
+const SIDE_COLUMN = 'w-[440px]';
 const TABS = [
   { value: 'overview', label: 'Overview' },
   { value: 'apps', label: 'Installed apps' },
@@ -35,7 +36,7 @@ function Overview({
   // The controls keep their place in the tree, so turning a tablet does not close a dialog.
   return (
     <View className={wide ? 'flex-row-reverse items-start gap-3' : undefined}>
-      <View className={wide ? 'w-[440px]' : undefined}>
+      <View className={wide ? SIDE_COLUMN : undefined}>
         <Rise>
           <Controls device={device} history={history.items} offline={offline} />
           {!wide && location}
@@ -65,17 +66,19 @@ function DeviceDetail({
   offline: boolean;
   banner: ReactElement;
 }): ReactElement {
-  const wide = useWindowDimensions().width >= ROOM_FOR_TWO_COLUMNS;
+  const wide = useWide();
   const [tab, setTab] = useState<'overview' | 'apps'>('overview');
   const hasApps = device.activationMode === 'fully_managed';
   const onApps = hasApps && tab === 'apps';
   const apps = useInstalledApps(device, onApps, offline);
+  const tabs = hasApps && <Segments tabs label="Sections" options={TABS} value={tab} onChange={setTab} />;
   return (
     <ListScreen
       title={device.ownerLabel}
       subtitle={`${device.model} · ${formatMsisdn(device.msisdn)}`}
       back="/fleet"
-      width={wide ? 'wide' : 'regular'}
+      action={wide && <View className={SIDE_COLUMN}>{tabs}</View>}
+      width="wide"
       banner={banner}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       items={onApps ? apps.items : []}
@@ -83,7 +86,7 @@ function DeviceDetail({
       Row={AppRow}
       empty={onApps ? apps.empty : <Overview device={device} offline={offline} wide={wide} />}
     >
-      {hasApps && <Segments tabs label="Sections" options={TABS} value={tab} onChange={setTab} />}
+      {!wide && tabs}
       {onApps && apps.header}
     </ListScreen>
   );

@@ -4,6 +4,7 @@ import { Button, Empty, ListScreen, Missing, OfflineBanner, Rise, SearchField } 
 import { useFleet, type FleetFilter } from '@/lib/hooks/use-devices';
 import { useOffline } from '@/lib/hooks/use-offline';
 import { useSearch } from '@/lib/hooks/use-search';
+import { useWide } from '@/lib/hooks/use-wide';
 import { useSession } from '@/lib/stores/session';
 import { DeviceMobileIcon, MagnifyingGlassIcon, PlusIcon, ShieldCheckIcon } from '@/lib/theme/icons';
 import { formatCount } from '@/lib/utils/format';
@@ -16,8 +17,12 @@ export function FleetScreen(): ReactElement {
   const { q, box } = useSearch();
   const { query, items, first } = useFleet(filter, q);
   const offline = useOffline(query);
+  const wide = useWide();
+  // The counts are the same under every filter, so they stay while the next one loads.
+  const [figures, setFigures] = useState(first);
+  if (first && first !== figures) setFigures(first);
   const newCode = { icon: PlusIcon, disabled: offline, onPress: () => router.push('/new-code') };
-  const total = first?.total ?? null;
+  const total = figures?.total ?? null;
   const count =
     total === null ? null : q ? formatCount(total, 'match', 'matches') : formatCount(total, 'phone');
 
@@ -64,8 +69,9 @@ export function FleetScreen(): ReactElement {
   return (
     <ListScreen
       title="Fleet"
+      width="wide"
       subtitle={[company, count].filter(Boolean).join(' · ')}
-      action={<Button {...newCode} iconOnly label="New enrolment code" />}
+      action={<Button {...newCode} iconOnly={!wide} label="New enrolment code" />}
       banner={<OfflineBanner query={query} />}
       onRefresh={query.refetch}
       items={items}
@@ -76,7 +82,7 @@ export function FleetScreen(): ReactElement {
     >
       <Rise>
         <SearchField label="Search by number or label" {...box} />
-        <Filters figures={first} value={filter} onChange={setFilter} />
+        <Filters figures={figures} value={filter} onChange={setFilter} />
       </Rise>
     </ListScreen>
   );

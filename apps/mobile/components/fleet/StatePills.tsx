@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Pill } from '@/components/ui';
 import { STATE_LOOKS } from '@/lib/constants/devices';
 import { ERASE_PILLS } from '@/lib/utils/command-words';
+import { isGone } from '@/lib/utils/device-words';
 
 /** The state, and beside it whatever that state would hide. */
 export function StatePills({ device }: { device: FleetDevice }): ReactElement {
   const { state, erase } = device;
-  const gone = erase?.status === 'started' || (state === 'retired' && !device.held);
+  const gone = isGone(device);
   const hidden = (
     [
       ['lost', device.lost],

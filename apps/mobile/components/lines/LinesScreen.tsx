@@ -54,6 +54,7 @@ export function LinesScreen(): ReactElement {
   return (
     <ListScreen
       title="Lines"
+      width="wide"
       subtitle={
         first
           ? formatCount(first.total ?? 0, q ? 'matching line' : 'registered line')

@@ -25,8 +25,9 @@ export function PasswordDialog({
     onSuccess: onChanged,
     gcTime: 0,
   });
-  const submit = handleSubmit(({ currentPassword, newPassword }) =>
-    change.mutate({ body: { currentPassword, newPassword } }),
+  const submit = handleSubmit(
+    ({ currentPassword, newPassword }) =>
+      change.isPending || change.mutate({ body: { currentPassword, newPassword } }),
   );
   const secret = {
     control,

@@ -22,6 +22,8 @@ interface Props {
   icon?: Icon;
   /** Shows the icon alone, in a square. The label stays for screen readers. */
   iconOnly?: boolean;
+  /** Puts the icon above the label, for a grid of actions. */
+  stacked?: boolean;
   /** Shows a spinner and ignores presses, without giving up the keyboard's focus. */
   busy?: boolean;
   disabled?: boolean;
@@ -35,12 +37,14 @@ export function Button({
   kind = 'primary',
   icon,
   iconOnly = false,
+  stacked = false,
   busy = false,
   disabled,
   className,
 }: Props): ReactElement {
   const { face, tone } = KINDS[kind];
   const palette = usePalette();
+  const iconSize = iconOnly || stacked ? 20 : 18;
   return (
     <Tap
       aria-label={label}
@@ -49,25 +53,20 @@ export function Button({
       onPress={() => !busy && onPress()}
       frame={className}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-xl',
-        iconOnly ? 'w-12' : 'px-3 py-2',
+        'items-center rounded-xl',
+        stacked ? 'gap-1 px-1.5 py-2.5' : ['flex-row justify-center gap-2', iconOnly ? 'w-12' : 'px-3 py-2'],
         face,
       )}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={palette[tone]} size={18} />
+        <ActivityIndicator aria-hidden color={palette[tone]} size={iconSize} />
       ) : (
         icon && (
-          <Glyph
-            icon={icon}
-            tone={tone}
-            size={iconOnly ? 20 : 18}
-            weight={tone === 'white' ? 'bold' : 'regular'}
-          />
+          <Glyph icon={icon} tone={tone} size={iconSize} weight={tone === 'white' ? 'bold' : 'regular'} />
         )
       )}
       {!iconOnly && (
-        <Text variant="strong" tone={tone} className="shrink text-center">
+        <Text variant={stacked ? 'label' : 'strong'} tone={tone} className="shrink text-center">
           {label}
         </Text>
       )}

@@ -10,6 +10,7 @@ import { Themed } from './Themed';
 
 interface Props {
   title: string;
+  subtitle?: string;
   icon: Icon;
   tone?: Tone;
   /** Escape and Android's back button. A tap outside does nothing, so it cannot lose what was typed. */
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, icon, tone, onClose, actions, children }: Props): ReactElement {
+export function Dialog({ title, subtitle, icon, tone, onClose, actions, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -46,9 +47,16 @@ export function Dialog({ title, icon, tone, onClose, actions, children }: Props)
                 <View className="gap-4 rounded-2xl border border-line bg-card p-5">
                   <View className="flex-row items-center gap-3">
                     <IconTile icon={icon} tone={tone} />
-                    <Text variant="heading" level={2} className="flex-1">
-                      {title}
-                    </Text>
+                    <View className="flex-1">
+                      <Text variant="heading" level={2}>
+                        {title}
+                      </Text>
+                      {subtitle ? (
+                        <Text variant="small" tone="quiet">
+                          {subtitle}
+                        </Text>
+                      ) : null}
+                    </View>
                   </View>
                   {children}
                   <View className="flex-row flex-wrap gap-2">{actions}</View>

@@ -13,7 +13,7 @@ export function OfflineBanner({
 }: {
   query: { error: Error | null; dataUpdatedAt: number };
 }): ReactElement | null {
-  const skewMs = useConnection((connection) => connection.skewMs);
+  const { offline, skewMs } = useConnection();
   const now = useNow();
   if (!useOffline(query)) return null;
   const saved = query.dataUpdatedAt
@@ -27,7 +27,8 @@ export function OfflineBanner({
     >
       <Glyph icon={CloudSlashIcon} tone="warning" weight="bold" />
       <Text variant="label" tone="warning" className="shrink">
-        Offline.{saved} Actions are off until the server answers.
+        {offline ? 'Offline.' : 'The server reports a fault.'}
+        {saved} Actions are off until {offline ? 'the server answers' : 'it recovers'}.
       </Text>
     </View>
   );

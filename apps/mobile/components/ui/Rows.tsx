@@ -10,7 +10,7 @@ import { Text } from './Text';
 export function Fact({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactElement {
   return (
     <View className="flex-row items-start gap-4">
-      <Text variant="small" tone="quiet" className="max-w-[50%]">
+      <Text variant="small" tone="quiet" className="max-w-[60%]">
         {label}
       </Text>
       <Text variant="label" tone={tone} selectable className="flex-1 text-right">

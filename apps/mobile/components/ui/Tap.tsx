@@ -11,6 +11,8 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
 }
 
 const SPRING = { damping: 18, stiffness: 380, mass: 0.6 };
+/** Less contrast darkens a light face and lightens a dark one. */
+const HOVER = 'web:hover:contrast-[.94]';
 const CHOICE_ROLES: unknown[] = ['checkbox', 'radio', 'tab'];
 
 /** react-native-web answers the space bar on buttons only. */
@@ -42,7 +44,9 @@ export function Tap({ frame, className, role = 'button', children, ...props }: P
       onPressOut={() => pressed.set(withSpring(0, SPRING))}
     >
       <Animated.View style={motion}>
-        <View className={clsx('min-h-12 grow', props.disabled && 'opacity-45', className)}>{children}</View>
+        <View className={clsx('min-h-12 grow', props.disabled ? 'opacity-45' : HOVER, className)}>
+          {children}
+        </View>
       </Animated.View>
     </Pressable>
   );

@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { build } from '@/lib/phone/build';
 import { store } from '@/lib/storage/store';
 import { isNotAvailable } from './errors';
 
@@ -38,6 +39,7 @@ function firstPageOnly(data: unknown): unknown {
 function serializeBounded(client: PersistedClient): string {
   let room = MAX_CHARS;
   const queries = client.clientState.queries
+    .filter(({ state }) => client.timestamp - state.dataUpdatedAt < MAX_AGE_MS)
     .map((query) => ({
       ...query,
       state: {
@@ -60,7 +62,7 @@ function serializeBounded(client: PersistedClient): string {
 
 let stopSaving: (() => void) | undefined;
 
-/** Loads what was saved for this account, discards any other's, and keeps saving. */
+/** Loads what this version saved for this account, discards anything else, and keeps saving. */
 export async function openCache(userId: string): Promise<void> {
   let open = true;
   const persister = createAsyncStoragePersister({
@@ -73,7 +75,7 @@ export async function openCache(userId: string): Promise<void> {
       removeItem: (key) => store.remove([key]),
     },
   });
-  const options = { queryClient, persister, buster: userId };
+  const options = { queryClient, persister, buster: `${userId} ${build.version}` };
 
   stopSaving?.();
   queryClient.clear();

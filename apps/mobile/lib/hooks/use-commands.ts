@@ -61,14 +61,20 @@ export function useSender(deviceId: string, history: Command[], onSent: () => vo
   });
   const sent = history.find(({ id }) => id === variables?.id) ?? data;
 
-  const confirm = useEffectEvent(() => {
-    setTimeout(() => ids.current.delete(JSON.stringify(variables?.order)), DOUBLE_TAP_MS);
-    onSent();
-  });
+  const confirm = useEffectEvent(onSent);
   const sentId = sent?.id;
   useEffect(() => {
     if (sentId) confirm();
   }, [sentId]);
+
+  // Every order that has arrived, and not only the last: a kept id would turn the next such order into a repeat.
+  useEffect(() => {
+    const known = ids.current;
+    for (const [intent, id] of known) {
+      if (id === sentId || history.some((command) => command.id === id))
+        setTimeout(() => known.get(intent) === id && known.delete(intent), DOUBLE_TAP_MS);
+    }
+  }, [history, sentId]);
 
   function send(order: Order): void {
     const intent = JSON.stringify(order);

@@ -6,7 +6,13 @@ import {
   type Point,
   type TrailSpan,
 } from '@fdm/contract';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { KEPT_OFFLINE, queryClient, refreshScreen } from '@/lib/api/cache';
@@ -41,6 +47,7 @@ export function useDevice(id: string): UseQueryResult<Device> {
 
 export interface Trail {
   points: Point[];
+  startedAt?: string;
   /** Fixes too vague to draw, and those that the phone marked as faked. */
   vague: number;
   mocked: number;
@@ -52,8 +59,10 @@ async function fetchTrail(id: string, since: TrailSpan, signal: AbortSignal): Pr
   do {
     const page = await call('getTrail', { id, query: { since, cursor } }, signal);
     for (const fix of page.items) {
-      if (isPositionFix(fix)) trail.points.push({ lat: fix.lat, lng: fix.lng });
-      else trail[fix.mocked ? 'mocked' : 'vague']++;
+      if (isPositionFix(fix)) {
+        trail.points.push({ lat: fix.lat, lng: fix.lng });
+        trail.startedAt ??= fix.takenAt;
+      } else trail[fix.mocked ? 'mocked' : 'vague']++;
     }
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -61,12 +70,12 @@ async function fetchTrail(id: string, since: TrailSpan, signal: AbortSignal): Pr
 }
 
 /** Fetched again whenever the device reports a newer fix. */
-export function useTrail({ id, lastFixAt }: Device, span: TrailSpan): UseQueryResult<Trail> {
+export function useTrail({ id, lastFixAt }: Device, span: TrailSpan | 'none'): UseQueryResult<Trail> {
   useEffect(() => void queryClient.invalidateQueries({ queryKey: ['trail', id] }), [id, lastFixAt]);
   return useQuery({
     ...KEPT_OFFLINE,
     queryKey: ['trail', id, span],
-    queryFn: ({ signal }) => fetchTrail(id, span, signal),
+    queryFn: span === 'none' ? skipToken : ({ signal }) => fetchTrail(id, span, signal),
     // A buffer that is uploaded late fills in the trail without moving `lastFixAt`.
     refetchInterval: 60 * SECOND_MS,
     subscribed: useIsFocused(),

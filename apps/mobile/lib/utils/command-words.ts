@@ -1,5 +1,6 @@
 import {
   CHECK_IN_INTERVAL_S,
+  COMMAND_LIFETIME_MS,
   POSITION_ACCURACY_M,
   SECOND_MS,
   type Command,
@@ -8,7 +9,7 @@ import {
 } from '@fdm/contract';
 import { MEANS_LABELS } from '@/lib/constants/commands';
 import type { Tone } from '@/lib/theme/palette';
-import { formatAgo, formatDateTime, formatDistance, formatTime } from './format';
+import { formatAgo, formatDateTime, formatDistance, formatTime, sentences } from './format';
 
 export interface Statement {
   tone: Tone;
@@ -18,28 +19,41 @@ export interface Statement {
 
 const OVERDUE_MS = 2 * CHECK_IN_INTERVAL_S * SECOND_MS;
 
+const NO_REASON = 'The phone gave no reason';
+
 const PUSH_LIMITS: Record<FleetDevice['push'], string> = {
   ready: '',
-  no_token: ' This phone takes no push, so it collects commands about every 15 min.',
-  not_configured: ' Push is not set up, so it collects commands about every 15 min.',
+  no_token: 'This phone takes no push, so it collects commands about every 15 min.',
+  not_configured: 'Push is not set up, so it collects commands about every 15 min.',
 };
 
 export function lastSeen({ lastCheckInAt }: FleetDevice, now: number): string {
   return lastCheckInAt ? `last seen ${formatAgo(lastCheckInAt, now)}` : 'not seen since it enrolled';
 }
 
-function whyWaiting(device: FleetDevice | undefined, now: number): string {
-  if (!device) return 'Waiting for the phone.';
-  const overdue = now - Date.parse(device.lastCheckInAt ?? device.enrolledAt) > OVERDUE_MS;
-  const paused = device.activationMode === 'work_profile' ? ' Its work profile may simply be paused.' : '';
-  const cause = overdue ? ` It may be off, offline, or restarted and not yet unlocked.${paused}` : '';
-  return `Waiting for the phone, ${lastSeen(device, now)}.${cause}${PUSH_LIMITS[device.push]}`;
+/** What can be guessed of a phone that has missed two check-ins. */
+export function whySilent(device: FleetDevice, now: number): string | null {
+  if (now - Date.parse(device.lastCheckInAt ?? device.enrolledAt) <= OVERDUE_MS) return null;
+  return sentences(
+    'It may be off, offline, or restarted and not yet unlocked',
+    device.activationMode === 'work_profile' && 'Its work profile may simply be paused',
+  );
 }
 
-function howShown({ payload, result }: Command): string {
-  if (!result?.shownAs || !payload.message) return '';
-  if (result.shownAs.length === 0) return ' The message could not be shown.';
-  return ` Message shown as ${result.shownAs.map((means) => MEANS_LABELS[means]).join(' and ')}.`;
+function whyWaiting(device: FleetDevice | undefined, now: number): string {
+  if (!device) return 'Waiting for the phone.';
+  // Push would not reach a phone that has stopped calling, either.
+  const cause = whySilent(device, now) ?? PUSH_LIMITS[device.push];
+  return sentences(`Waiting for the phone, ${lastSeen(device, now)}`, cause);
+}
+
+function howShown({ payload, result }: Command): string | null {
+  if (!result?.shownAs) return null;
+  const what = payload.message ? 'Message' : 'Standard notice';
+  const means = result.shownAs.map((shown) => MEANS_LABELS[shown]);
+  const last = means.pop();
+  if (!last) return `The ${what.toLowerCase()} could not be shown`;
+  return `${what} shown as ${means.length > 0 ? `${means.join(', ')} and ${last}` : last}`;
 }
 
 function eraseStarted(at: string, now: number): string {
@@ -62,7 +76,8 @@ function describeDone(command: Command, now: number): string {
         : 'Ringing started on the phone.';
     case 'lock': {
       const holder = result?.heldBy === 'lock_task' ? 'an overlay that only Unlock removes' : 'its PIN';
-      return `${result?.heldBy ? `Locked, and held by ${holder}.` : 'The phone reported the lock done.'}${howShown(command)}`;
+      const held = result?.heldBy ? `Locked, and held by ${holder}` : 'The phone reported the lock done';
+      return sentences(held, howShown(command));
     }
     case 'unlock':
       return "Our overlay and message were removed. The phone's own PIN is unchanged.";
@@ -92,7 +107,7 @@ export function describeCommand(command: Command, device: FleetDevice | undefine
     case 'done':
       return describeDone(command, now);
     case 'failed':
-      return `${(command.error ?? 'The phone gave no reason').replace(/\.$/, '')}.${howShown(command)}`;
+      return sentences(command.error ?? NO_REASON, howShown(command));
     case 'expired':
       return 'The phone did not collect this within 7 days, so it will never run.';
   }
@@ -114,7 +129,11 @@ export function describeErase(erase: EraseSummary, device: FleetDevice, now: num
   const scope = erase.scope === 'work_profile' ? ' It covers only the work profile.' : '';
   switch (erase.status) {
     case 'waiting':
-      return { tone: 'warning', title, body: `Nothing is erased yet. ${whyWaiting(device, now)}${scope}` };
+      return {
+        tone: 'warning',
+        title,
+        body: `Nothing is erased yet. ${whyWaiting(device, now)}${scope} Expires ${formatDateTime(Date.parse(erase.at) + COMMAND_LIFETIME_MS, now)}.`,
+      };
     case 'delivered':
       return {
         tone: 'warning',
@@ -133,13 +152,16 @@ export function describeErase(erase: EraseSummary, device: FleetDevice, now: num
       return {
         tone: 'info',
         title: eraseStarted(erase.at, now),
-        body: `An erased phone cannot report, so silence is the expected sign.${scope}`,
+        body: `An erased phone cannot report, so silence is the expected sign. If it calls again, it gets the erase again.${scope}`,
       };
     case 'failed':
       return {
         tone: 'danger',
         title,
-        body: `${(erase.error ?? 'The phone gave no reason').replace(/\.$/, '')}. Assume that its data is still there. You can send the erase again.`,
+        body: sentences(
+          erase.error ?? NO_REASON,
+          'Assume that its data is still there. You can send the erase again.',
+        ),
       };
     case 'expired':
       return {

@@ -1,59 +1,102 @@
-import { isEraseUnderWay, isFinished, type Command, type FleetDevice } from '@fdm/contract';
-import { describeCommand, describeErase, type Statement } from './command-words';
-import { formatTime } from './format';
+import {
+  FIX_RETENTION_MS,
+  isEraseUnderWay,
+  isFinished,
+  isPositionStale,
+  UNFINISHED_ERROR,
+  type Command,
+  type Device,
+  type FleetDevice,
+} from '@fdm/contract';
+import { describeCommand, describeErase, lastSeen, whySilent, type Statement } from './command-words';
+import { formatTime, sentences } from './format';
+
+/** The phone has the lock, and may have applied it without the report getting through. */
+const UNCONFIRMED = 'Lock not confirmed';
 
 /** Whether it has an erase that has not failed or expired, and so takes no commands. */
 export function isErasing({ erase }: FleetDevice): boolean {
   return erase !== null && (isEraseUnderWay(erase.status) || erase.status === 'started');
 }
 
+/** Erased as far as anyone can tell, or retired and let go. What it last reported no longer holds. */
+export function isGone(device: FleetDevice): boolean {
+  return device.erase?.status === 'started' || (device.retiredAt !== null && !device.held);
+}
+
 /** The first reason why it could not be found, locked or erased today. */
-export function mainConcern({ protection }: FleetDevice): string | null {
+export function mainConcern({ held, protection }: FleetDevice): string | null {
+  if (held) return 'Retired while missing, so not released';
   return [protection.locate, protection.lock, protection.erase].find(({ ok }) => !ok)?.reason ?? null;
 }
 
 function describeLock(device: FleetDevice, history: Command[], now: number): Statement | null {
-  if (device.erase?.status === 'started' || (device.retiredAt && !device.held)) return null;
+  if (isGone(device)) return null;
   const latest = history.find(({ type }) => type === 'lock' || type === 'unlock');
   const lock = latest?.type === 'lock' ? latest : undefined;
-  const story = lock && describeCommand(lock, device, now);
-  if (device.locked) {
-    const done = lock?.state === 'done';
-    return {
-      tone: 'info',
-      title: done ? `Locked at ${formatTime(lock.updatedAt, now)}` : 'Locked',
-      body: (done && story) || 'The phone confirmed a lock, and has not reported an unlock since.',
-    };
+  if (device.locked)
+    return lock?.state === 'done'
+      ? {
+          tone: 'info',
+          title: `Locked at ${formatTime(lock.updatedAt, now)}`,
+          body: describeCommand(lock, device, now),
+        }
+      : {
+          tone: 'info',
+          title: 'Locked',
+          body: 'The phone confirmed a lock, and has not reported an unlock since.',
+        };
+  if (lock && !isFinished(lock.state)) {
+    const explained = lock.state === 'queued' && device.erase?.status === 'waiting';
+    const body = explained ? 'The lock is waiting for the phone too.' : describeCommand(lock, device, now);
+    return { tone: 'warning', title: lock.state === 'queued' ? 'Not locked yet' : UNCONFIRMED, body };
   }
-  if (!device.lost || device.pinUnlockedAt) return null;
-  if (lock && story && lock.state !== 'done')
-    return isFinished(lock.state)
-      ? { tone: 'danger', title: 'Not locked', body: story }
-      : { tone: 'warning', title: 'Not locked yet', body: story };
+  if (!device.lost) return null;
+  if (lock && lock.state !== 'done') {
+    const next = lock.state === 'expired' && 'While it is lost, it gets a new lock when it next calls.';
+    const title = lock.error === UNFINISHED_ERROR ? UNCONFIRMED : 'Not locked';
+    return { tone: 'danger', title, body: sentences(describeCommand(lock, device, now), next) };
+  }
+  if (device.pinUnlockedAt) return null;
   return { tone: 'warning', title: 'Not locked', body: 'No lock that the phone has confirmed is in force.' };
 }
 
 function describeLoss(device: FleetDevice, now: number): Statement | null {
-  if (!device.lostAt) return null;
-  const following = !device.retiredAt && !isErasing(device) && device.protection.locate.ok;
+  const { lostAt, lastCheckInAt } = device;
+  if (!lostAt) return null;
+  const title = `Marked lost at ${formatTime(lostAt, now)}`;
+  if (device.retiredAt || isErasing(device) || !device.protection.locate.ok)
+    return { tone: 'danger', title, body: 'Each fix of its trail is kept for 30 days.' };
+  const heard = lastCheckInAt !== null && Date.parse(lastCheckInAt) > Date.parse(lostAt);
+  const when = heard ? 'While it has a connection' : 'Once it hears of this';
   return {
     tone: 'danger',
-    title: `Marked lost at ${formatTime(device.lostAt, now)}`,
-    body: following
-      ? 'Once it hears of this, it reports its position about every 2 min, and this screen follows it.'
-      : 'The trail from before the loss stays for 30 days.',
+    title,
+    body: `${when}, it reports its position about every 2 min, and this screen follows it.`,
   };
 }
 
-function describeRetirement({ retiredAt, held }: FleetDevice, now: number): Statement | null {
-  if (!retiredAt) return null;
-  return {
-    tone: 'quiet',
-    title: `Retired at ${formatTime(retiredAt, now)}`,
-    body: held
-      ? 'Its line is free, but the phone is not released: it keeps any lock and restrictions until you mark it found, and can still be erased.'
-      : 'Its line is free, and this history is read-only.',
-  };
+function describeCompliance(device: FleetDevice): Statement | null {
+  if (device.state === 'pending')
+    return {
+      tone: 'info',
+      title: 'Set-up is not finished',
+      body: 'It enrolled without device admin, and has not checked in since. Ask the employee to open the app.',
+    };
+  if (device.state !== 'non_compliant') return null;
+  // Silence and missing admin rights, the two causes, are also the first reasons why a lock would fail.
+  const { reason, advice } = device.protection.lock;
+  return { tone: 'warning', title: 'Not compliant', body: sentences(reason, advice) };
+}
+
+function describeRetirement(device: FleetDevice, now: number): Statement | null {
+  if (!device.retiredAt) return null;
+  let body = 'Its line is free, and this history is read-only.';
+  if (device.held)
+    body = isGone(device)
+      ? 'Its line is free. It stays in the fleet list until you mark it found.'
+      : 'Its line is free, but the phone is not released: it keeps any lock and restrictions until you mark it found, and can still be erased.';
+  return { tone: 'quiet', title: `Retired at ${formatTime(device.retiredAt, now)}`, body };
 }
 
 /** What a manager must know before anything else, gravest first. */
@@ -62,6 +105,59 @@ export function describeStanding(device: FleetDevice, history: Command[], now: n
     device.erase && describeErase(device.erase, device, now),
     describeLoss(device, now),
     describeLock(device, history, now),
+    describeCompliance(device),
     describeRetirement(device, now),
   ].filter((statement) => statement !== null);
+}
+
+/** Somebody cleared a lost phone's lock. That may be its owner, or a thief who knows the PIN. */
+export function describePinUnlock(device: FleetDevice, now: number): Statement | null {
+  if (!device.lost || !device.pinUnlockedAt || device.locked || isGone(device)) return null;
+  const remedy = device.retiredAt ? 'erase it' : 'lock it again or erase it';
+  return {
+    tone: 'warning',
+    title: 'Unlocked on the phone. Has it been found?',
+    body: sentences(
+      `At ${formatTime(device.pinUnlockedAt, now)} it reported that the lock was cleared, which takes its PIN if it has one.`,
+      !isErasing(device) && `Check with the employee; if it was not them, ${remedy}.`,
+    ),
+  };
+}
+
+export function isStale({ position, lost }: Device, now: number): boolean {
+  return position !== null && isPositionStale(Date.parse(position.takenAt), lost, now);
+}
+
+/** Why the position shown may not be where the phone is. */
+export function doubtPosition(device: Device, now: number): Statement | null {
+  const { position, lastFixAt } = device;
+  const { ok, reason, advice } = device.protection.locate;
+  if (!ok && reason)
+    return {
+      tone: 'warning',
+      title: reason,
+      body: sentences(position ? 'This is the last known position. The phone may have moved.' : advice),
+    };
+  if (!position) return null;
+  const passedOver =
+    lastFixAt !== null &&
+    Date.parse(lastFixAt) > Date.parse(position.takenAt) &&
+    `Its newest fix, from ${formatTime(lastFixAt, now)}, was too vague to use, or faked.`;
+  if (!passedOver && !isStale(device, now)) return null;
+  return {
+    tone: 'warning',
+    title: 'The phone may have moved',
+    body: sentences(passedOver, `It was ${lastSeen(device, now)}.`, whySilent(device, now), reason),
+  };
+}
+
+export function whyNoPosition({ lastFixAt, retiredAt, protection }: Device, now: number): string {
+  if (retiredAt) return 'None is stored, and a retired phone reports no more.';
+  if (lastFixAt === null)
+    return protection.locate.ok
+      ? 'A phone reports about every 15 min. Locate now asks for a fix at once.'
+      : 'The phone has never sent a fix.';
+  return now - Date.parse(lastFixAt) > FIX_RETENTION_MS
+    ? 'Its last fix is over 30 days old, so it was deleted.'
+    : `Its fixes, the newest from ${formatTime(lastFixAt, now)}, were too vague to use, or faked.`;
 }

@@ -63,8 +63,15 @@ export function formatCount(count: number, one: string, many = `${one}s`): strin
   return `${formatNumber(count)} ${count === 1 ? one : many}`;
 }
 
+/** Joins those that apply, each ending in a full stop. */
+export function sentences(...parts: (string | null | false | undefined)[]): string {
+  return parts.flatMap((part) => (part ? part.replace(/(?<![.?!])$/, '.') : [])).join(' ');
+}
+
 export function formatDistance(metres: number): string {
-  return metres < 1000 ? `${Math.round(metres)} m` : `${formatNumber(Math.round(metres / 100) / 10)} km`;
+  return Math.round(metres) < 1000
+    ? `${Math.round(metres)} m`
+    : `${formatNumber(Math.round(metres / 100) / 10)} km`;
 }
 
 /** With points in every locale, since map apps take nothing else. */

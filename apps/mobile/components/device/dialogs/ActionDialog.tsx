@@ -35,10 +35,9 @@ export function SendFailure({ error }: { error: Error | null }): ReactElement | 
 }
 
 /** Warns before sending what the phone's last report says would not work. */
-export function Doubt({ ability: { ok, reason, advice } }: { ability: Ability }): ReactElement | null {
-  return !ok && reason ? (
-    <Notice tone="warning" title={reason} body={`This may not work. ${advice ?? ''}`} />
-  ) : null;
+export function Doubt({ about, ability }: { about: string; ability: Ability }): ReactElement | null {
+  if (ability.ok || !ability.reason) return null;
+  return <Notice tone="warning" title={ability.reason} body={`${about} may not work.`} />;
 }
 
 interface Props {
@@ -62,7 +61,7 @@ export function ActionDialog({
   onConfirm,
   children,
 }: Props): ReactElement {
-  const { sender, change, offline, ask } = asking;
+  const { device, sender, change, offline, ask } = asking;
   const busy = sender.pending !== undefined || change.isPending;
   const error = sender.error ?? change.error;
   // Closing cannot call back a request that has left, so it waits for the outcome.
@@ -70,6 +69,7 @@ export function ActionDialog({
   return (
     <Dialog
       title={title}
+      subtitle={device.ownerLabel}
       icon={icon}
       tone={grave ? 'danger' : 'brand'}
       onClose={close}

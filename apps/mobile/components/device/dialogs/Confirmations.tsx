@@ -28,11 +28,11 @@ export function UnlockDialog(asking: Asking): ReactElement {
   );
 }
 
-function whatFoundDoes(device: Device): string {
-  if (device.erase?.status === 'started') return 'This ends lost mode. It cannot undo the erase.';
-  return device.retiredAt
-    ? 'This releases the phone: when it next checks in, it lifts its lock and restrictions. It can then no longer be erased from here.'
-    : 'This ends lost mode and sends an unlock. A lock that is still waiting is withdrawn.';
+function whatFoundDoes({ erase, retiredAt, lost }: Device): string {
+  if (erase?.status === 'started') return 'This ends lost mode. It cannot undo the erase.';
+  if (retiredAt)
+    return 'This releases the phone: when it next checks in, it lifts its lock and restrictions. It can then no longer be erased from here.';
+  return `This ${lost ? 'ends lost mode' : 'clears the warning about its erase'} and sends an unlock. A lock that is still waiting is withdrawn.`;
 }
 
 export function FoundDialog(asking: Asking): ReactElement {
@@ -64,14 +64,14 @@ export function RetireDialog(asking: Asking): ReactElement {
       onConfirm={() => change.mutate({ name: 'retire' }, { onSuccess: finish })}
     >
       <Text>
-        This frees {formatMsisdn(device.msisdn)} ({device.ownerLabel}) for another phone, and leaves the
-        history read-only. It cannot be undone.
+        This frees {formatMsisdn(device.msisdn)} for another phone, and leaves the history read-only. It
+        cannot be undone.
       </Text>
       {!erased && (
         <Text>
           {held
             ? 'This phone is not released: it keeps any lock until you mark it found, and can still collect an erase. You will get no new locations from it.'
-            : 'The phone stops reporting and lifts its restrictions. Nothing on it is erased, and you can no longer find, lock or erase it. If it is missing, mark it lost first.'}
+            : 'When it next checks in, the phone stops reporting and lifts its restrictions. Nothing on it is erased, and you can no longer find, lock or erase it. If it is missing, mark it lost first.'}
         </Text>
       )}
       {held && !isErasing(device) && (

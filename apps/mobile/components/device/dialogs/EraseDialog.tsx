@@ -10,9 +10,10 @@ import { ActionDialog, Doubt, type Asking } from './ActionDialog';
 function whatGoes({ eraseScope, activationMode }: Device): string {
   if (eraseScope === 'work_profile')
     return 'Only the work profile will be erased. Personal apps and data stay.';
-  return activationMode === 'admin'
-    ? "The employee's own phone will be erased, personal photos and apps included."
-    : 'The whole phone will be erased and reset to factory settings.';
+  if (activationMode === 'admin')
+    return "The employee's own phone will be erased, personal photos and apps included.";
+  const personal = activationMode === 'work_profile' ? ', its personal side included' : '';
+  return `The whole phone will be erased and reset to factory settings${personal}.`;
 }
 
 export function EraseDialog(asking: Asking): ReactElement {
@@ -23,7 +24,6 @@ export function EraseDialog(asking: Asking): ReactElement {
   const canMarkLost = !device.lost && !device.retiredAt;
 
   if (device.eraseScope === 'none') {
-    const { reason, advice } = device.protection.erase;
     const close = (): void => ask(null);
     return (
       <Dialog
@@ -33,7 +33,11 @@ export function EraseDialog(asking: Asking): ReactElement {
         onClose={close}
         actions={<Button kind="outline" label="Close" className="grow" onPress={close} />}
       >
-        <Notice tone="warning" title={reason ?? 'Android does not allow it in this mode'} body={advice} />
+        <Notice
+          tone="warning"
+          title="From Android 14, a device admin app cannot erase the phone"
+          body="Only a work profile or a fully managed phone can be erased."
+        />
         <Text>
           Nothing was sent. If the phone is missing, mark it lost and change the passwords of the accounts on
           it.
@@ -61,7 +65,6 @@ export function EraseDialog(asking: Asking): ReactElement {
       onConfirm={erase}
     >
       <View className="gap-2">
-        <Fact label="Label" value={device.ownerLabel} />
         <Fact label="Number" value={formatMsisdn(device.msisdn)} />
         <Fact label="Model" value={device.model} />
         <Fact
@@ -74,7 +77,7 @@ export function EraseDialog(asking: Asking): ReactElement {
         title={whatGoes(device)}
         body="An erase cannot be withdrawn, even while the phone is offline. It waits up to 7 days for the phone."
       />
-      <Doubt ability={device.protection.erase} />
+      <Doubt about="The erase" ability={device.protection.erase} />
       {canMarkLost && (
         <Checkbox
           label="Mark it lost as well"
@@ -85,6 +88,7 @@ export function EraseDialog(asking: Asking): ReactElement {
       )}
       <Field
         label="Type the label to confirm"
+        hint={device.ownerLabel}
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="none"

@@ -47,9 +47,11 @@ export function LockDialog(asking: Asking): ReactElement {
   return (
     <ActionDialog asking={asking} title="Lock with message" icon={LockIcon} confirm="Lock" onConfirm={submit}>
       <Text>
-        The phone locks when it receives this. Its own PIN opens it again, and emergency calls still work.
+        {device.screenLockSet === false
+          ? 'This phone has no PIN to hold it. It shows your message when it receives this, and emergency calls still work.'
+          : 'The phone locks when it receives this. Its own PIN opens it again, and emergency calls still work.'}
       </Text>
-      <Doubt ability={device.protection.lock} />
+      <Doubt about="The lock" ability={device.protection.lock} />
       {field}
       {device.screenLockSet === false && device.activationMode === 'fully_managed' && (
         <Checkbox
@@ -83,6 +85,8 @@ export function MessageDialog(asking: Asking): ReactElement {
 
 export function LostDialog(asking: Asking): ReactElement {
   const { device, change, finish } = asking;
+  const { lock, locate } = device.protection;
+  const oneCause = locate.reason === lock.reason;
   const { field, submit } = useMessage(asking, 'lost', (message) =>
     change.mutate({ name: 'markLost', message }, { onSuccess: finish }),
   );
@@ -100,7 +104,8 @@ export function LostDialog(asking: Asking): ReactElement {
           ? 'An erase is already on its way. Should it fail or expire, the phone is locked with your message when it next calls.'
           : 'This sends a lock with your message, asks for a position, and has the phone report about every 2 min until you mark it found. Nothing is erased.'}
       </Text>
-      <Doubt ability={device.protection.lock.ok ? device.protection.locate : device.protection.lock} />
+      <Doubt about={oneCause ? 'Locking and finding it' : 'The lock'} ability={lock} />
+      {!oneCause && <Doubt about="Finding it" ability={locate} />}
       {field}
     </ActionDialog>
   );
