@@ -1,7 +1,7 @@
 import type { Device } from '@fdm/contract';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { Card, Divider, Item, Missing, More, Pill, Text } from '@/components/ui';
+import { Card, Divider, Item, Missing, More, Notice, Pill, Text } from '@/components/ui';
 import type { Reply } from '@/lib/api/request';
 import { COMMAND_LOOKS, PROGRESS_LOOKS } from '@/lib/constants/commands';
 import { useNow } from '@/lib/hooks/use-now';
@@ -12,15 +12,21 @@ import { formatDateTime } from '@/lib/utils/format';
 
 export function History({
   device,
+  offline,
   history: { query, items, first },
 }: {
   device: Device;
+  /** The screen's banner already says that everything may be out of date. */
+  offline: boolean;
   history: Paged<Reply<'listCommands'>>;
 }): ReactElement {
   const now = useNow();
   return (
     <Card title="Command history" icon={ClockCounterClockwiseIcon}>
       {!first && <Missing query={query} />}
+      {first && query.error && !offline && (
+        <Notice tone="warning" title="This history may be out of date" body={query.error.message} />
+      )}
       {first && items.length === 0 && (
         <Text variant="small" tone="quiet">
           No commands yet. Each one that you send is tracked here until it ends.

@@ -32,7 +32,7 @@ function Overview({
 }): ReactElement {
   const history = useCommandHistory(device.id);
   const location = <LocationCard device={device} tall={wide} />;
-  const commands = <History device={device} history={history} />;
+  const commands = <History device={device} history={history} offline={offline} />;
   // The controls keep their place in the tree, so turning a tablet does not close a dialog.
   return (
     <View className={wide ? 'flex-row-reverse items-start gap-3' : undefined}>

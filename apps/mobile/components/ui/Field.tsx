@@ -38,7 +38,7 @@ function InputBox({ invalid, before, after, onBlur, ...props }: BoxProps): React
           onBlur?.(event);
         }}
         className={clsx(
-          'min-w-0 flex-1 rounded-xl px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none',
+          'min-w-0 flex-1 rounded-xl px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none web:placeholder-shown:text-quiet',
           props.multiline ? 'min-h-24' : 'min-h-12',
         )}
       />

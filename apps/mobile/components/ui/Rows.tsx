@@ -13,7 +13,7 @@ export function Fact({ label, value, tone }: { label: string; value: string; ton
       <Text variant="small" tone="quiet" className="max-w-[60%]">
         {label}
       </Text>
-      <Text variant="label" tone={tone} selectable className="flex-1 text-right">
+      <Text variant="label" tone={tone} selectable className="min-w-0 flex-1 text-right">
         {value}
       </Text>
     </View>

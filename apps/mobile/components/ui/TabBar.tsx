@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -60,10 +61,19 @@ function TabBar({
   );
 }
 
+/** A browser keeps the other tabs under the current one, where the keyboard would still reach them. */
+function Scene({ children }: { children: ReactElement }): ReactElement {
+  return <View className={clsx('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+}
+
 /** The layout of a folder of tab routes. */
 export function PillTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
       {tabs.map(({ name, label }) => (
         <Tabs.Screen key={name} name={name} options={{ title: label }} />
       ))}

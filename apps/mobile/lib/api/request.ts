@@ -1,6 +1,7 @@
 import {
   ApiError,
   errorSchema,
+  idSchema,
   isSafeServerUrl,
   REQUEST_TIMEOUT_MS,
   routes,
@@ -39,6 +40,8 @@ export async function request<Name extends RouteName>(
 ): Promise<Reply<Name>> {
   const route: Route = routes[name];
   const { body, ...address } = input as { id?: string; query?: object; body?: unknown };
+  // Ids come from the address bar, where a mistyped one names nothing.
+  if (address.id !== undefined && idSchema.safeParse(address.id).error) throw new ApiError('not_found');
   const url = (await trustedServer()) + routeUrl(route, address);
   const reply = await transport({
     method: route.method,

@@ -30,11 +30,12 @@ export function usePaged<Reply extends Page<{ id: string }>>({
   searching = false,
   everyMs = () => 15 * SECOND_MS,
 }: Options<Reply>): Paged<Reply> {
-  const query = useInfiniteQuery<Reply, Error, InfiniteData<Reply>, typeof key, string | undefined>({
+  const query = useInfiniteQuery<Reply, Error, InfiniteData<Reply>, typeof key, string | null>({
     ...(!searching && KEPT_OFFLINE),
     queryKey: key,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    // Not `undefined`, which the saved cache's JSON would bring back as something else.
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: (earlier, from) =>
       from?.queryKey[0] === key[0] && from.queryKey[1] === key[1] ? earlier : undefined,
