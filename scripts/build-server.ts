@@ -15,11 +15,14 @@ const __dirname = fdmFileURLToPath(new URL('.', import.meta.url));`;
  * Bundles `fdm` with the locked versions of all that it imports, one chunk for each command.
  * The root package's dependencies are those that cannot be bundled, and all that an install fetches.
  */
-export async function buildServer(folder = join(ROOT, 'apps/server/dist')): Promise<void> {
+export async function buildServer(
+  folder = join(ROOT, 'apps/server/dist'),
+  entry = 'apps/server/src/cli/fdm.ts',
+): Promise<void> {
   rmSync(folder, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['apps/server/src/cli/fdm.ts'],
+    entryPoints: { fdm: entry },
     outdir: folder,
     bundle: true,
     splitting: true,

@@ -35,10 +35,10 @@ export class Fdm {
   ) {}
 
   /** Bundles today's sources as a release is bundled. It stays under the root, to find the native packages. */
-  static async build(): Promise<Fdm> {
+  static async build(entry?: string): Promise<Fdm> {
     mkdirSync(join(ROOT, '.cache'), { recursive: true });
     const folder = mkdtempSync(join(ROOT, '.cache/fdm-'));
-    await buildServer(folder);
+    await buildServer(folder, entry);
     return new Fdm(join(folder, 'fdm.js'), folder);
   }
 
