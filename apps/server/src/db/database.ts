@@ -32,7 +32,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-type DatabaseFunction = 'session_is_live' | 'routine_check_in' | 'nothing_to_pull' | 'store_fixes';
+export type DatabaseFunction = 'session_is_live' | 'routine_check_in' | 'nothing_to_pull' | 'store_fixes';
 
 // Together under the 10 s that clients wait, so that they hear 503 rather than nothing.
 const CONNECT_TIMEOUT_MS = 3000;
@@ -66,6 +66,12 @@ async function transact<T>(pool: pg.Pool, companyId: string, work: (db: Db) => P
   } finally {
     client.release(broken);
   }
+}
+
+/** Sets the company for row-level security and calls the function, in one statement and so one transaction. */
+export function callSql(name: DatabaseFunction, [company, ...rest]: string[]): string {
+  return `SELECT ${name}(company::uuid, ${rest.join()}) AS result
+    FROM set_config('fdm.company_id', ${company}, true) company`;
 }
 
 /** Connects and migrates. The URL's user must own the database. */
@@ -103,10 +109,10 @@ export async function openDatabase(url: string): Promise<Database> {
       return result;
     },
     async call(name, companyId, ...values) {
-      const rest = values.map((_, index) => `, $${index + 2}`).join('');
+      const parameters = [companyId, ...values].map((_, index) => `$${index + 1}`);
       const { rows } = await (name === 'store_fixes' ? uploads : requests).query({
         name,
-        text: `SELECT ${name}(company::uuid${rest}) AS result FROM set_config('fdm.company_id', $1, true) company`,
+        text: callSql(name, parameters),
         values: [companyId, ...values],
       });
       return rows[0].result;

@@ -17,7 +17,7 @@ import { unfinishedCommands } from '../commands/store.ts';
 import type { Database } from '../db/database.ts';
 import type { DeviceRow } from '../db/tables.ts';
 import type { SignedIn } from '../http/api.ts';
-import { isReleased, updateDevice, type DeviceChanges, type DeviceScope } from './store.ts';
+import { isErasing, isReleased, updateDevice, type DeviceChanges, type DeviceScope } from './store.ts';
 import { eraseOf, factsOf } from './view.ts';
 
 /** What the reply is made from. `routine_check_in` returns the same. */
@@ -77,7 +77,8 @@ export async function applyFacts(scope: DeviceScope, facts: DeviceChanges): Prom
 
 async function checkInFully(scope: DeviceScope, report: CheckInRequest): Promise<Outcome> {
   const { db, companyId, device, now } = scope;
-  if (!isReleased(device)) {
+  // One retired as wiped is about to be held again, so its news counts.
+  if (!isReleased(device) || isErasing(device)) {
     const facts = Object.fromEntries(FACT_COLUMNS.map(([fact]) => [fact, report[fact]]));
     const batteryPct = report.batteryPct ?? undefined;
     await applyFacts(scope, { ...facts, batteryPct, lastCheckInAt: now, attemptId: null });
@@ -120,6 +121,12 @@ function replyFor(outcome: Outcome, adminActive: boolean, now: Date): CheckInRep
   };
 }
 
+/** What `routine_check_in` takes after the company and the device. */
+export function routineArguments(now: Date, report: CheckInRequest): unknown[] {
+  const columns = Object.fromEntries(FACT_COLUMNS.map(([fact, column]) => [column, report[fact]]));
+  return [now, { ...columns, attempt_id: null }, report.batteryPct];
+}
+
 /** Applied as it arrives, at the server's time. One that brings no news takes one round trip. */
 export async function checkIn(
   database: Database,
@@ -127,14 +134,12 @@ export async function checkIn(
   deviceId: string,
   report: CheckInRequest,
 ): Promise<CheckInReply> {
-  const columns = Object.fromEntries(FACT_COLUMNS.map(([fact, column]) => [column, report[fact]]));
+  const values = routineArguments(now, report);
   const routine = await database.call<Standing | null>(
     'routine_check_in',
     principal.companyId,
     deviceId,
-    now,
-    { ...columns, attempt_id: null },
-    report.batteryPct,
+    ...values,
   );
   const outcome = routine
     ? { ...routine, retired: false, released: false, eraseStatus: null }

@@ -12,12 +12,13 @@ import type { z } from 'zod';
 import { settleDue } from '../commands/settle.ts';
 import { selectCommands } from '../commands/store.ts';
 import type { Scope } from '../db/database.ts';
-import { mapPage, pageOf } from '../http/paging.ts';
-import { followsLabel, labelKeyOf, matchesSearch } from './search.ts';
+import { mapPage } from '../http/paging.ts';
+import { listByLabel } from './by-label.ts';
 import { summariseErase, toFleetDevice } from './view.ts';
 
 type Fleet = RouteReply<Routes['listDevices']>;
 type Figures = Pick<Fleet, 'counts' | 'total' | 'attentionCount'>;
+type Tally = { states: string; total: number; attentionCount: number };
 
 // These restate `deviceState` and `needsAttention`, so that the database can filter and count.
 // A property test holds them to the contract's rules.
@@ -28,17 +29,22 @@ function silentSql(now: Date): RawBuilder<boolean> {
   return sql`coalesce(last_check_in_at, enrolled_at) <= ${new Date(now.getTime() - SILENCE_LIMIT_MS)}`;
 }
 
-function stateSql(now: Date): RawBuilder<DeviceState> {
+/** A state is one digit here, because gathering a fleet's digits costs half as much as grouping it by name. */
+function digit(state: DeviceState): RawBuilder<string> {
+  return sql.lit(String(DEVICE_STATES.indexOf(state)));
+}
+
+function stateSql(now: Date): RawBuilder<string> {
   return sql`CASE
-    WHEN retired_at IS NOT NULL THEN 'retired'
-    WHEN erase_state = 'done' THEN 'wiped'
-    WHEN erase_state IN ('queued', 'delivered', 'executing') THEN 'wiping'
-    WHEN lost_at IS NOT NULL THEN 'lost'
-    WHEN lock_command_id IS NOT NULL THEN 'locked'
-    WHEN ${silentSql(now)} THEN 'non_compliant'
-    WHEN last_check_in_at IS NULL THEN 'pending'
-    WHEN admin_active THEN 'active'
-    ELSE 'non_compliant' END`;
+    WHEN retired_at IS NOT NULL THEN ${digit('retired')}
+    WHEN erase_state = 'done' THEN ${digit('wiped')}
+    WHEN erase_state IN ('queued', 'delivered', 'executing') THEN ${digit('wiping')}
+    WHEN lost_at IS NOT NULL THEN ${digit('lost')}
+    WHEN lock_command_id IS NOT NULL THEN ${digit('locked')}
+    WHEN ${silentSql(now)} THEN ${digit('non_compliant')}
+    WHEN last_check_in_at IS NULL THEN ${digit('pending')}
+    WHEN admin_active THEN ${digit('active')}
+    ELSE ${digit('non_compliant')} END`;
 }
 
 function attentionSql(now: Date): RawBuilder<boolean> {
@@ -49,58 +55,41 @@ function attentionSql(now: Date): RawBuilder<boolean> {
     OR last_check_in_at - coalesce(position_at, enrolled_at) >= ${`${NO_FIX_LIMIT_MS} ms`}::interval))`;
 }
 
-/** All the figures, in one scan. */
-async function countFleet({ db, companyId, now }: Scope, q?: string): Promise<Figures> {
-  const groups = await db
-    .selectFrom('devices')
-    .select(({ fn }) => [
-      stateSql(now).as('state'),
-      fn.countAll().as('all'),
-      fn.countAll().filterWhere(listedSql).as('listed'),
-      fn.countAll().filterWhere(attentionSql(now)).as('attention'),
-    ])
-    .where('companyId', '=', companyId)
-    .where(matchesSearch(q))
-    .groupBy('state')
-    .execute();
-  const counts = Object.fromEntries(DEVICE_STATES.map((state) => [state, 0])) as Record<DeviceState, number>;
-  const figures = { counts, total: 0, attentionCount: 0 };
-  for (const { state, all, listed, attention } of groups) {
-    counts[state] = Number(all);
-    figures.total += Number(listed);
-    figures.attentionCount += Number(attention);
-  }
-  return figures;
+function tallySql(now: Date): RawBuilder<Tally> {
+  return sql`json_build_object(
+    'states', coalesce(string_agg(${stateSql(now)}, ''), ''),
+    'total', count(*) FILTER (WHERE ${listedSql}),
+    'attentionCount', count(*) FILTER (WHERE ${attentionSql(now)}))`;
+}
+
+function toFigures(tally: Tally | null): Figures {
+  if (!tally) return { counts: null, total: null, attentionCount: null };
+  const { states, ...totals } = tally;
+  const byDigit = DEVICE_STATES.map(() => 0);
+  for (const state of states) (byDigit[Number(state)] as number)++;
+  const counts = Object.fromEntries(DEVICE_STATES.map((state, index) => [state, byDigit[index]]));
+  return { ...totals, counts: counts as Figures['counts'] };
 }
 
 export async function listFleet(
   scope: Scope,
-  { state, attention, q, cursor, limit }: z.output<typeof devicesQuery>,
+  { state, attention, ...paging }: z.output<typeof devicesQuery>,
   pushEnabled: boolean,
 ): Promise<Fleet> {
-  const { db, companyId, now } = scope;
+  const { now } = scope;
   await settleDue(scope);
-  const rows = await db
-    .selectFrom('devices')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where(state ? sql<boolean>`${stateSql(now)} = ${state}` : listedSql)
-    .$if(attention === 'true', (query) => query.where(attentionSql(now)))
-    .where(matchesSearch(q))
-    .where(followsLabel(cursor))
-    .orderBy('ownerLabel')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+  const inState = state ? sql<boolean>`${stateSql(now)} = ${digit(state)}` : listedSql;
+  const { figures, ...rows } = await listByLabel(scope, 'devices', {
+    ...paging,
+    filter: attention ? sql`(${inState} AND ${attentionSql(now)})` : inState,
+    figures: tallySql(now),
+  });
 
-  const eraseIds = rows.flatMap((row) => row.eraseCommandId ?? []);
+  const eraseIds = rows.items.flatMap((row) => row.eraseCommandId ?? []);
   const erases = eraseIds.length > 0 ? await selectCommands(scope).where('id', 'in', eraseIds).execute() : [];
-  const page = mapPage(pageOf(rows, limit, labelKeyOf), (row) => {
+  const page = mapPage(rows, (row) => {
     const erase = erases.find(({ id }) => id === row.eraseCommandId);
     return toFleetDevice(row, erase ? summariseErase(erase, row, now) : null, pushEnabled, now);
   });
-  return {
-    ...page,
-    ...(cursor ? { counts: null, total: null, attentionCount: null } : await countFleet(scope, q)),
-  };
+  return { ...page, ...toFigures(figures) };
 }

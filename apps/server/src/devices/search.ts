@@ -1,9 +1,7 @@
-import { idSchema, MAX_LABEL_CHARS, toE164 } from '@fdm/contract';
+import { toE164 } from '@fdm/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
-import { readCursor } from '../http/paging.ts';
 
-type Condition = Expression<SqlBool>;
+export type Condition = Expression<SqlBool>;
 
 const MAX_WORDS = 8;
 
@@ -25,22 +23,4 @@ export function matchesSearch(typed = ''): Condition {
   if (!typed) return sql`true`;
   const words = typed.split(/\s+/, MAX_WORDS).map((word) => sql`strpos(label_key, search_key(${word})) > 0`);
   return sql`((${sql.join(words, sql` AND `)}) OR ${numberMatches(typed)})`;
-}
-
-// Not `text()`, which trims: the key must be the label exactly.
-const labelKey = z.tuple([
-  z
-    .string()
-    .max(MAX_LABEL_CHARS * 2)
-    .refine((label) => !label.includes('\0')),
-  idSchema,
-]);
-
-export function labelKeyOf({ ownerLabel, id }: { ownerLabel: string; id: string }): z.infer<typeof labelKey> {
-  return [ownerLabel, id];
-}
-
-export function followsLabel(cursor?: string): Condition {
-  const key = readCursor(cursor, labelKey);
-  return key ? sql`(owner_label, id) > (${key[0]}, ${key[1]})` : sql`true`;
 }

@@ -1,10 +1,10 @@
 import type { linesQuery, RouteReply, Routes } from '@fdm/contract';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { z } from 'zod';
 import type { Scope } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
-import { followsLabel, labelKeyOf, matchesSearch } from '../devices/search.ts';
-import { mapPage, pageOf } from '../http/paging.ts';
+import { listByLabel } from '../devices/by-label.ts';
+import { mapPage } from '../http/paging.ts';
 
 export type LineRow = Selectable<Tables['lines']>;
 
@@ -22,31 +22,14 @@ export function lockLine(
 }
 
 export async function listLines(
-  { db, companyId }: Scope,
-  { q, enrolled, cursor, limit }: z.output<typeof linesQuery>,
+  scope: Scope,
+  { enrolled, ...paging }: z.output<typeof linesQuery>,
 ): Promise<RouteReply<Routes['listLines']>> {
-  const matching = db
-    .selectFrom('lines')
-    .where('companyId', '=', companyId)
-    .where(matchesSearch(q))
-    .$if(enrolled !== undefined, (query) =>
-      query.where('deviceId', enrolled === 'true' ? 'is not' : 'is', null),
-    );
-  const rows = await matching
-    .selectAll()
-    .where(followsLabel(cursor))
-    .orderBy('ownerLabel')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  const counted = cursor
-    ? null
-    : await matching.select(({ fn }) => fn.countAll().as('total')).executeTakeFirstOrThrow();
+  const filter = enrolled ? sql<boolean>`(device_id IS NOT NULL) = ${enrolled}` : sql.lit(true);
+  const figures = sql<number>`count(*) FILTER (WHERE ${filter})::int`;
+  const page = await listByLabel(scope, 'lines', { ...paging, filter, figures });
   return {
-    ...mapPage(pageOf(rows, limit, labelKeyOf), (row) => ({
-      ...row,
-      registeredAt: row.registeredAt.toISOString(),
-    })),
-    total: counted && Number(counted.total),
+    ...mapPage(page, (row) => ({ ...row, registeredAt: row.registeredAt.toISOString() })),
+    total: page.figures,
   };
 }

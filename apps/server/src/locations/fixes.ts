@@ -26,13 +26,8 @@ function newest(fixes: FixUpload[]): FixUpload | undefined {
   return fixes.reduce((best, fix) => (best && best.takenAt >= fix.takenAt ? best : fix), fixes.at(0));
 }
 
-/** Commits the batch in one round trip, and says what `store_fixes` says. */
-export function storeFixes(
-  database: Database,
-  { principal, now }: SignedIn,
-  deviceId: string,
-  batch: FixUpload[],
-): Promise<boolean | null> {
+/** What `store_fixes` takes after the company and the device. */
+export function batchArguments(now: Date, batch: FixUpload[]): unknown[] {
   // In UTC, times compare as text, and hold no offset or precision that PostgreSQL would refuse.
   const fixes = batch.map((fix) => ({ ...fix, takenAt: new Date(fix.takenAt).toISOString() }));
   const best = newest(fixes.filter(isPositionFix));
@@ -40,8 +35,17 @@ export function storeFixes(
     // The schema lets no quote, comma or brace through, so the values need no escaping.
     (column) => `{${fixes.map((fix) => fix[column] ?? false).join(',')}}`,
   );
-  const summary = [newest(fixes)?.takenAt, best?.takenAt, best?.id];
-  return database.call('store_fixes', principal.companyId, deviceId, now, ...summary, ...columns);
+  return [now, newest(fixes)?.takenAt, best?.takenAt, best?.id, ...columns];
+}
+
+/** Commits the batch in one round trip, and says what `store_fixes` says. */
+export function storeFixes(
+  database: Database,
+  { principal, now }: SignedIn,
+  deviceId: string,
+  batch: FixUpload[],
+): Promise<boolean | null> {
+  return database.call('store_fixes', principal.companyId, deviceId, ...batchArguments(now, batch));
 }
 
 export async function findPosition({ db, companyId, now }: Scope, device: DeviceRow): Promise<Fix | null> {

@@ -199,11 +199,18 @@ CREATE TABLE audit_events (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   seq bigint GENERATED ALWAYS AS IDENTITY,
   actor_id uuid,
-  action text NOT NULL CHECK (action ~ '^[a-z]+\.[a-z_]+$'),
+  -- A row can never be corrected, so one that the API could not show must not get in.
+  action text NOT NULL CHECK (action IN (
+    'code.created', 'code.refused', 'device.enrolled', 'device.lost', 'device.found', 'device.retired',
+    'device.purged', 'device.pin_unlocked', 'device.admin_changed', 'device.location_changed',
+    'command.issued', 'command.done', 'command.failed', 'command.expired', 'command.reopened',
+    'cap.reached', 'location.viewed', 'inventory.requested', 'user.added', 'user.changed', 'user.disabled',
+    'user.enabled', 'user.password_changed', 'line.added', 'line.changed', 'company.changed')),
   target_id uuid NOT NULL,
   target_label text,
   device_id uuid,
-  detail jsonb NOT NULL DEFAULT '{}' CHECK (jsonb_typeof(detail) = 'object'),
+  detail jsonb NOT NULL DEFAULT '{}' CHECK (jsonb_typeof(detail) = 'object'
+    AND NOT detail @? 'strict $.* ? (@.type() == "object" || @.type() == "array")'),
   at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, device_id) REFERENCES devices
