@@ -4,6 +4,7 @@ import { passwordMatches } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import { networkOf, throttledCheck, type Limit } from './throttle.ts';
 import { digest } from './tokens.ts';
+import { holdUser } from './users.ts';
 
 /**
  * The wide limits do not apply where this person has signed in before. So neither a stranger
@@ -56,15 +57,8 @@ export async function logIn(
 
   const { id, companyId, companyName, role, displayName, passwordHash } = user;
   return database.inCompany(companyId, async (db) => {
-    // A user disabled, or a password changed, while the hash was being checked must not get a session.
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where((eb) => eb.and({ companyId, id, role, passwordHash }))
-      .where('disabledAt', 'is', null)
-      .forShare()
-      .executeTakeFirstOrThrow(() => refusal);
     const scope = { db, companyId, actorId: id, now };
+    await holdUser(scope, { id, role, passwordHash }, refusal);
     const tokens = await startSession(scope, accessTokens, { userId: id, role }, addressHash);
     return { ...tokens, user: { id, companyId, companyName, role, displayName, email } };
   });

@@ -4,6 +4,7 @@ import { logIn } from './login.ts';
 import { hashPassword, passwordMatches, setPassword } from './passwords.ts';
 import { endSession, resumeSession } from './sessions.ts';
 import { throttledCheck } from './throttle.ts';
+import { holdUser } from './users.ts';
 
 export function authRoutes(api: Api, services: Services): void {
   const { database, accessTokens } = services;
@@ -25,14 +26,18 @@ export function authRoutes(api: Api, services: Services): void {
         .where((eb) => eb.and({ companyId, id: userId }))
         .executeTakeFirstOrThrow(),
     );
+    const refusal = new ApiError('wrong_password');
     await throttledCheck(
       database.owner,
       [{ key: `password ${userId}`, failures: 10 }],
       now,
       () => passwordMatches(body.currentPassword, user.passwordHash),
-      new ApiError('wrong_password'),
+      refusal,
     );
     const passwordHash = await hashPassword(body.newPassword);
-    await transact((scope) => setPassword(scope, userId, passwordHash, sessionId));
+    await transact(async (scope) => {
+      await holdUser(scope, { id: userId, ...user }, refusal);
+      await setPassword(scope, userId, passwordHash, sessionId);
+    });
   });
 }

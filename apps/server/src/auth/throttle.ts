@@ -1,7 +1,8 @@
 import { isIPv6 } from 'node:net';
 import { ApiError, MINUTE_MS, SECOND_MS } from '@fdm/contract';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Db } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
 import { digest } from './tokens.ts';
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -12,35 +13,47 @@ export interface Limit {
   failures: number;
 }
 
-async function requireUnspent(owner: Db, limits: Limit[], now: Date): Promise<void> {
-  const spent = await owner
-    .selectFrom('throttles')
-    .select('endsAt')
-    .where('endsAt', '>', now)
-    .where((eb) =>
-      eb.or(limits.map(({ key, failures }) => eb('key', '=', digest(key)).and('failures', '>=', failures))),
-    )
-    .orderBy('endsAt', 'desc')
-    .executeTakeFirst();
-  if (!spent) return;
-  const waitMs = spent.endsAt.getTime() - now.getTime();
+type Count = Selectable<Tables['throttles']>;
+
+const keysOf = (limits: Limit[]): Buffer[] => limits.map(({ key }) => digest(key));
+
+/** Refuses if any of these counts of earlier failures has reached its limit. */
+function refuseIfSpent(limits: Limit[], counts: Count[], now: Date): void {
+  const spent = counts.filter((count) =>
+    limits.some(({ key, failures }) => count.failures >= failures && count.key.equals(digest(key))),
+  );
+  if (spent.length === 0) return;
+  const waitMs = Math.max(...spent.map(({ endsAt }) => endsAt.getTime())) - now.getTime();
   const message = `Too many attempts. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min`;
   throw new ApiError('rate_limited', message, Math.ceil(waitMs / SECOND_MS));
 }
 
+async function requireUnspent(owner: Db, limits: Limit[], now: Date): Promise<void> {
+  const counts = await owner
+    .selectFrom('throttles')
+    .selectAll()
+    .where('key', 'in', keysOf(limits))
+    .where('endsAt', '>', now)
+    .execute();
+  refuseIfSpent(limits, counts, now);
+}
+
+/** Counts and checks in one statement, so that guesses sent all at once still take turns. */
 async function countFailure(owner: Db, limits: Limit[], now: Date): Promise<void> {
   const endsAt = new Date(now.getTime() + WINDOW_MS);
   const running = sql`throttles.ends_at > ${now}`;
-  await owner
+  const earlier = await owner
     .insertInto('throttles')
-    .values(limits.map(({ key }) => ({ key: digest(key), failures: 1, endsAt })))
+    .values(keysOf(limits).map((key) => ({ key, failures: 1, endsAt })))
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         failures: sql`CASE WHEN ${running} THEN throttles.failures + 1 ELSE 1 END`,
         endsAt: sql`CASE WHEN ${running} THEN throttles.ends_at ELSE excluded.ends_at END`,
       }),
     )
+    .returning(['key', 'endsAt', sql<number>`failures - 1`.as('failures')])
     .execute();
+  refuseIfSpent(limits, earlier, now);
 }
 
 /** Makes a guess, unless a limit is spent. The counts are in the database, so they hold across nodes. */
@@ -59,23 +72,24 @@ export async function throttled<T>(
   }
 }
 
-/** Guesses sent all at once pass the first check together, so each is checked again before it is answered. */
-export function throttledCheck(
+/** Guesses sent all at once pass the first check together, so a right one among them is checked again. */
+export async function throttledCheck(
   owner: Db,
   limits: Limit[],
   now: Date,
   isRight: () => Promise<boolean>,
   refusal: ApiError,
 ): Promise<void> {
-  return throttled(owner, limits, now, async () => {
-    const right = await isRight();
-    await requireUnspent(owner, limits, now);
-    if (!right) throw refusal;
+  await throttled(owner, limits, now, async () => {
+    if (!(await isRight())) throw refusal;
   });
+  await requireUnspent(owner, limits, now);
 }
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. */
-export function networkOf(address: string): string {
+export function networkOf(caller: string): string {
+  // Some proxies add the port, which is new with each connection.
+  const address = caller.replace(/^\[(.*)\](:\d+)?$|^([\d.]+):\d+$/, '$1$3');
   if (!isIPv6(address) || address.includes('.')) return address.replace(/^::ffff:/i, '');
   const [head = [], tail = []] = address.split('::').map((part) => part.split(':').filter(Boolean));
   const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { ApiError, CODE_LIFETIME_MS, CODE_MAX_WRONG_TRIES } from '@fdm/contract';
 import type { Selectable } from 'kysely';
 import { recordEvent } from '../audit/events.ts';
+import { holdUser } from '../auth/users.ts';
 import type { Scope } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import type { LineRow } from './lines.ts';
@@ -32,6 +33,7 @@ export async function updateCode(
 /** Replaces the line's last code. */
 export async function createCode(scope: Scope, line: LineRow, createdBy: string): Promise<CodeRow> {
   const { db, companyId, now } = scope;
+  await holdUser(scope, { id: createdBy, role: 'fleet_manager' }, new ApiError('unauthorized'));
   const earlier = await codesOf(scope, line);
   for (const old of earlier) if (!old.voided && !old.usedAt) await updateCode(scope, old, { voided: true });
 

@@ -1,9 +1,9 @@
 import { ApiError, type enrolRequest } from '@fdm/contract';
 import type { z } from 'zod';
 import { about, recordEvent } from '../audit/events.ts';
-import { openDevice } from '../commands/settle.ts';
 import type { Scope } from '../db/database.ts';
 import type { DeviceRow } from '../db/tables.ts';
+import { findDevice } from '../devices/store.ts';
 import { checkCode, codesOf, updateCode } from './codes.ts';
 import { lockLine, type LineRow } from './lines.ts';
 
@@ -18,7 +18,8 @@ async function repeatOf(
 ): Promise<DeviceRow | null> {
   const code = (await codesOf(scope, line)).find(({ deviceId }) => deviceId === line.deviceId);
   if (!code?.deviceId || code.code !== request.code) return null;
-  const { device } = await openDevice(scope, code.deviceId);
+  // Not locked: a retirement holds the device while it waits for this line.
+  const device = await findDevice(scope, code.deviceId);
   return device.attemptId === request.attemptId && device.userId === userId ? device : null;
 }
 
@@ -42,8 +43,10 @@ export async function enrol(scope: Scope, userId: string, request: Request): Pro
       enrolledAt: now,
       lastCheckInAt: facts.adminActive ? now : null,
     })
+    // An operator may have unbound the line by hand without retiring its phone.
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('line_bound'));
   await db
     .updateTable('lines')
     .set({ deviceId: device.id })

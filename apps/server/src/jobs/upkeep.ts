@@ -4,11 +4,13 @@ import { openDevice } from '../commands/settle.ts';
 import type { Services } from '../http/api.ts';
 import { rollPartitions } from '../locations/retention.ts';
 
+type Upkeep = Pick<Services, 'database' | 'now'>;
+
 /** An ended session still shows where its user signs in from, which the sign-in throttle relies on. */
 const KEEP_SESSIONS_MS = 60 * DAY_MS;
 
 /** Reads settle commands for themselves. This keeps the tables and the audit log current when nobody reads. */
-export async function settleCommands({ database, now }: Services): Promise<void> {
+export async function settleCommands({ database, now }: Upkeep): Promise<void> {
   const due = await database.owner
     .selectFrom('commands')
     .select(['companyId', 'deviceId'])
@@ -22,7 +24,7 @@ export async function settleCommands({ database, now }: Services): Promise<void>
   }
 }
 
-export async function dropOldData({ database: { owner }, now }: Services): Promise<void> {
+export async function dropOldData({ database: { owner }, now }: Upkeep): Promise<void> {
   const time = now().getTime();
   await owner.deleteFrom('throttles').where('endsAt', '<', now()).execute();
   await owner

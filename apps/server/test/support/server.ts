@@ -21,10 +21,12 @@ import {
   type Routes,
   type Tokens,
 } from '@fdm/contract';
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../../src/app.ts';
 import { hashPassword } from '../../src/auth/passwords.ts';
 import { openDatabase, type Database } from '../../src/db/database.ts';
 import { readSettings } from '../../src/settings.ts';
+import { dumpTables, whileHolding } from './inspect.ts';
 import { freshDatabaseUrl } from './postgres.ts';
 
 export const PASSWORD = 'correct horse battery';
@@ -242,6 +244,10 @@ export interface TestServer {
   fetch(path: string, request?: RawRequest): Promise<Response>;
   /** SQL as the operator runs it, over every company. */
   sql<Row extends object = Record<string, unknown>>(text: string, ...values: unknown[]): Promise<Row[]>;
+  /** Every row of our tables as text, but for the throttles' counts. */
+  dump(): Promise<string>;
+  /** Keeps the statement uncommitted until `request` waits for it, which stages a race exactly. */
+  whileHolding<T>(statement: [string, ...unknown[]], request: () => Promise<T>): Promise<T>;
   /** With a manager and an employee, both signed in. */
   addCompany(name?: string): Promise<TestCompany>;
   close(): Promise<void>;
@@ -249,7 +255,12 @@ export interface TestServer {
 
 /** The real API on loopback. Give it another server's `databaseUrl` and `clock` to make a second node. */
 export async function startTestServer(
-  options: { databaseUrl?: string; clock?: TestClock; env?: Record<string, string> } = {},
+  options: {
+    databaseUrl?: string;
+    clock?: TestClock;
+    env?: Record<string, string>;
+    extend?: (app: FastifyInstance) => unknown;
+  } = {},
 ): Promise<TestServer> {
   const { databaseUrl = await freshDatabaseUrl(), clock = new TestClock(), env } = options;
   const database = await openDatabase(databaseUrl);
@@ -261,10 +272,18 @@ export async function startTestServer(
     demo: false,
     logStream: { write: (line) => logs.push(line) },
   });
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const close = async (): Promise<void> => {
+    await app.close();
+    await database.close();
+  };
+  options.extend?.(app);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 }).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
 
   const server: TestServer = {
-    ...{ url, databaseUrl, database, clock, logs },
+    ...{ url, databaseUrl, database, clock, logs, close },
     get anyone() {
       return new Client(server);
     },
@@ -281,6 +300,8 @@ export async function startTestServer(
       });
     },
     sql: async (text, ...values) => (await database.ownerPool.query(text, values)).rows,
+    dump: () => dumpTables(database.ownerPool),
+    whileHolding: (statement, request) => whileHolding(database.ownerPool, statement, request),
     async addCompany(name = 'Acme') {
       const row = await database.owner
         .insertInto('companies')
@@ -291,10 +312,6 @@ export async function startTestServer(
       company.manager = await company.addUser('fleet_manager', 'Morgan Lee');
       company.employee = await company.addUser('device_user', 'Sam Field');
       return company;
-    },
-    async close() {
-      await app.close();
-      await database.close();
     },
   };
   return server;

@@ -1,5 +1,5 @@
 import { ApiError, type AuditEvent } from '@fdm/contract';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { startTestServer, type TestCompany, type TestServer } from './server.ts';
 
 interface Suite {
@@ -31,6 +31,11 @@ export function outcome(call: Promise<unknown>): Promise<string> {
     () => 'ok',
     (error: ApiError) => error.code,
   );
+}
+
+/** For what happens in the background. The limit is only there to end a failing test. */
+export function eventually(check: () => unknown): Promise<void> {
+  return vi.waitFor(async () => void (await check()), { timeout: 60_000 });
 }
 
 /** Oldest first. */
