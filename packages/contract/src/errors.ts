@@ -9,7 +9,7 @@ export const ERRORS = {
   forbidden: [403, WORDING.notAvailable],
   not_found: [404, WORDING.notAvailable],
   line_bound: [409, 'Line already enrolled on another device'],
-  cannot_erase: [409, 'This phone cannot be erased remotely'],
+  cannot_erase: [409, WORDING.cannotErase],
   device_erasing: [409, 'An erase was sent to this phone, so it takes no further commands'],
   device_retired: [409, 'This phone is retired, and its history is read-only'],
   not_fully_managed: [409, 'Installed apps are collected from fully managed phones only'],

@@ -5,6 +5,7 @@ export * from './routes.ts';
 export * from './wording.ts';
 export * from './rules/commands.ts';
 export * from './rules/fixes.ts';
+export * from './rules/lifecycle.ts';
 export * from './rules/msisdn.ts';
 export * from './rules/protection.ts';
 export * from './rules/release.ts';

@@ -3,12 +3,12 @@ import {
   COMMAND_LIFETIME_MS,
   labelMatches,
   needsAdmin,
+  payloadFor,
   WORDING,
   type CommandPayload,
   type CommandRequest,
   type CommandType,
 } from '@fdm/contract';
-import type { DeviceRow } from '../db/tables.ts';
 import { refuseOverCap } from '../devices/caps.ts';
 import { isErasing, updateDevice, type DeviceScope } from '../devices/store.ts';
 import { findCommand, selectCommands, type NamedCommand } from './store.ts';
@@ -24,17 +24,6 @@ interface Order {
   cause?: 'lost' | 'found';
 }
 
-/** Only what this type of command uses, with its defaults filled in. */
-function payloadFor(
-  { type, payload = {} }: Pick<Order, 'type' | 'payload'>,
-  device: DeviceRow,
-): CommandPayload {
-  const message = payload.message || undefined;
-  if (type === 'lock') return { message, lockPinRequired: payload.lockPinRequired ?? true };
-  if (type === 'erase') return { eraseScope: payload.eraseScope ?? device.eraseScope };
-  return type === 'message' ? { message } : {};
-}
-
 /** Queues a command that the caller has already found to be allowed. */
 export async function issueCommand(scope: DeviceScope, order: Order): Promise<NamedCommand> {
   const { db, companyId, device, now } = scope;
@@ -46,7 +35,7 @@ export async function issueCommand(scope: DeviceScope, order: Order): Promise<Na
       id: order.id,
       deviceId: device.id,
       type,
-      payload: payloadFor(order, device),
+      payload: payloadFor(order, device.eraseScope),
       state: 'queued',
       issuedBy,
       issuedAt: now,
@@ -80,8 +69,7 @@ async function refuseErase(scope: DeviceScope, request: CommandRequest): Promise
   if (!labelMatches(request.confirmLabel ?? '', device.ownerLabel)) return new ApiError('label_mismatch');
   // Without admin the erase is recorded as failed, which names the real cause.
   if (device.adminActive && [device.eraseScope, request.payload?.eraseScope].includes('none')) {
-    const why = 'This phone cannot be erased remotely: from Android 14, a device admin app is not allowed to';
-    return new ApiError('cannot_erase', why);
+    return new ApiError('cannot_erase');
   }
   return refuseOverCap(scope, 'erase');
 }
@@ -98,7 +86,7 @@ export async function sendCommand(
     const same =
       earlier.deviceId === device.id &&
       earlier.type === request.type &&
-      earlier.payload.message === payloadFor(request, device).message;
+      earlier.payload.message === payloadFor(request, device.eraseScope).message;
     return same ? earlier : new ApiError('id_reused');
   }
 

@@ -1,3 +1,4 @@
+import { decidesLock } from '@fdm/contract';
 import { about, recordEvent } from '../audit/events.ts';
 import type { CommandRow } from '../db/tables.ts';
 import { updateDevice, type DeviceScope } from '../devices/store.ts';
@@ -22,10 +23,10 @@ export async function noticePinUnlock(scope: DeviceScope): Promise<void> {
   await recordEvent(scope, { action: 'device.pin_unlocked', ...about(device) });
 }
 
-/** Reports can arrive in any order, so a done lock or unlock counts only if no later one is done. */
-export async function applyDoneLockOrUnlock(scope: DeviceScope, command: CommandRow): Promise<void> {
+/** Reports can arrive in any order, so a lock or unlock counts only if no later one has. */
+export async function applyLockOrUnlock(scope: DeviceScope, command: CommandRow): Promise<void> {
   const later = await laterLocksAndUnlocks(scope, command);
-  if (later.some(({ state }) => state === 'done')) return;
+  if (later.some(decidesLock)) return;
   await updateDevice(scope, {
     lockCommandId: command.type === 'lock' ? command.id : null,
     pinUnlockedAt: null,
@@ -34,8 +35,8 @@ export async function applyDoneLockOrUnlock(scope: DeviceScope, command: Command
   await noticePinUnlock(scope);
 }
 
-/** A lost phone whose last lock ran out of time gets a new one when it next calls. */
-export async function noticeLapsedLock(scope: DeviceScope, lock: CommandRow): Promise<void> {
+/** A lost phone whose last lock ran out of time, or found no admin rights, gets a new one when it can take it. */
+export async function noticeMissedLock(scope: DeviceScope, lock: CommandRow): Promise<void> {
   if (!scope.device.lostAt) return;
   const later = await laterLocksAndUnlocks(scope, lock);
   if (later.length === 0) await updateDevice(scope, { relockDue: true });

@@ -1,4 +1,4 @@
-import { ApiError, movesForward, WORDING, type CommandReport } from '@fdm/contract';
+import { ApiError, isEraseVerdict, movesForward, WORDING, type CommandReport } from '@fdm/contract';
 import type { Scope } from '../db/database.ts';
 import { applyFacts } from '../devices/check-in.ts';
 import { noticeCall } from './contact.ts';
@@ -19,8 +19,7 @@ export async function reportCommand(
   const before = await findCommand(scope, commandId);
   if (before.deviceId !== deviceId) throw new ApiError('not_found');
 
-  // The phone's own verdict on an erase presumed done replaces the presumption; it does not reopen it.
-  const verdict = before.type === 'erase' && before.state === 'done' && state !== 'executing';
+  const verdict = isEraseVerdict(before, state);
   if (!verdict) await noticeCall(opened);
 
   const command = await findCommand(scope, commandId);

@@ -1,7 +1,7 @@
 import { settleCommand } from '@fdm/contract';
 import type { Scope } from '../db/database.ts';
 import { findDevice, type DeviceScope } from '../devices/store.ts';
-import { noticeLapsedLock } from './locks.ts';
+import { noticeMissedLock } from './locks.ts';
 import { progressOf, unfinishedCommands } from './store.ts';
 import { moveCommand } from './transitions.ts';
 
@@ -14,7 +14,7 @@ export async function openDevice(scope: Scope, id: string): Promise<DeviceScope>
     if (state === command.state) continue;
     const then = { ...opened, actorId: null, now: new Date(updatedAt) };
     await moveCommand(then, command, { state, error });
-    if (command.type === 'lock') await noticeLapsedLock(then, command);
+    if (command.type === 'lock') await noticeMissedLock(then, command);
   }
   return opened;
 }

@@ -1,8 +1,16 @@
-import type { AuditAction, CommandResult, CommandState } from '@fdm/contract';
+import {
+  decidesLock,
+  mustHold,
+  withdrawalError,
+  WORDING,
+  type AuditAction,
+  type CommandResult,
+  type CommandState,
+} from '@fdm/contract';
 import { about, recordEvent, type NewEvent } from '../audit/events.ts';
 import type { CommandRow } from '../db/tables.ts';
 import { updateDevice, type DeviceScope } from '../devices/store.ts';
-import { applyDoneLockOrUnlock } from './locks.ts';
+import { applyLockOrUnlock, noticeMissedLock } from './locks.ts';
 
 interface Move {
   state: CommandState;
@@ -45,10 +53,12 @@ export async function moveCommand(scope: DeviceScope, command: CommandRow, move:
 
   if (command.id === device.eraseCommandId) {
     // A retired phone whose erase turns out not to be done must not be released.
-    const held = device.held || (device.retiredAt !== null && state !== 'done');
+    const held = device.held || (device.retiredAt !== null && mustHold(device.lostAt !== null, state));
     await updateDevice(scope, { eraseState: state, held });
-  } else if (state === 'done' && (command.type === 'lock' || command.type === 'unlock')) {
-    await applyDoneLockOrUnlock(scope, command);
+  } else if (decidesLock(command)) {
+    await applyLockOrUnlock(scope, command);
+  } else if (command.type === 'lock' && error === WORDING.adminNotActive) {
+    await noticeMissedLock(scope, command);
   }
 }
 
@@ -59,10 +69,6 @@ export async function withdrawCommands(
   why: string,
 ): Promise<void> {
   for (const command of commands) {
-    const when = command.state === 'queued' ? 'received it' : 'reported a result';
-    await moveCommand(scope, command, {
-      state: 'failed',
-      error: `Withdrawn before the phone ${when}: ${why}`,
-    });
+    await moveCommand(scope, command, { state: 'failed', error: withdrawalError(command.state, why) });
   }
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '@fdm/contract';
+import { ApiError, mustHold } from '@fdm/contract';
 import { about, recordEvent } from '../audit/events.ts';
 import { issueCommand, issueLostLock } from '../commands/issue.ts';
 import { unfinishedCommands } from '../commands/store.ts';
@@ -59,7 +59,7 @@ export async function retire(scope: DeviceScope): Promise<Refusal> {
   const refusal = await refuseOverCap(scope, 'retire');
   if (refusal) return refusal;
 
-  const held = device.lostAt !== null || (device.eraseState !== null && device.eraseState !== 'done');
+  const held = mustHold(device.lostAt !== null, device.eraseState);
   await updateDevice(scope, { retiredAt: now, held, attemptId: null, inventoryRequestedAt: null });
   await db
     .updateTable('lines')

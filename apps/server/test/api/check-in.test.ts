@@ -74,6 +74,13 @@ describe('a check-in', () => {
     expect(await phone.detail()).toMatchObject({ ...NEWS, batteryPct: 41 });
   });
 
+  test('forgets a screen lock that the phone can no longer see', async () => {
+    const phone = await suite.company.addPhone();
+    await phone.checkIn();
+    await phone.checkIn({ screenLockSet: null });
+    expect((await phone.detail()).screenLockSet).toBeNull();
+  });
+
   test('audits each change of admin or location, and no repeat', async () => {
     const phone = await suite.company.addPhone({ locationPolicy: 'enforced' });
     const off = { adminActive: false, locationGranted: false, locationPolicy: 'denied' } as const;

@@ -172,6 +172,34 @@ describe('lock', () => {
     expect((await phone.detail()).locked).toBe(false);
   });
 
+  test('is not shown once an unlock may have run, and stays if the unlock cannot have', async () => {
+    const lockedWithUnlock = async () => {
+      const phone = await suite.company.addPhone();
+      await phone.report(await phone.send('lock'), 'done');
+      return { phone, unlock: await phone.send('unlock') };
+    };
+    const [unreported, unsent, refused] = await Promise.all([
+      lockedWithUnlock(),
+      lockedWithUnlock(),
+      lockedWithUnlock(),
+    ]);
+    await unreported.phone.pull();
+    await refused.phone.report(refused.unlock, 'failed');
+    suite.server.clock.advance(COMMAND_LIFETIME_MS);
+    const details = await Promise.all([unreported, unsent, refused].map(({ phone }) => phone.detail()));
+    expect(details.map(({ locked }) => locked)).toEqual([false, true, true]);
+  });
+
+  test('is not shown when its report comes after a later unlock was withdrawn unreported', async () => {
+    const phone = await suite.company.addPhone();
+    await phone.markLost();
+    await phone.send('unlock');
+    const [lock] = await phone.pull();
+    await phone.retire();
+    expect((await phone.report(lock!, 'done')).state).toBe('done');
+    expect(await phone.detail()).toMatchObject({ held: true, locked: false });
+  });
+
   test('is cleared when the failed lock that replaced it is dismissed', async () => {
     const phone = await suite.company.addPhone();
     await phone.report(await phone.send('lock'), 'done');

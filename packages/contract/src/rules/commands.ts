@@ -34,6 +34,27 @@ export interface CommandProgress {
 export const UNFINISHED_ERROR = 'The phone received this but never reported the result';
 export const UNFINISHED_ERASE_ERROR = `${UNFINISHED_ERROR}. It may have been erased`;
 
+const WITHDRAWN_UNFINISHED = 'Withdrawn before the phone reported a result';
+
+/** The error of a command that the server ends while it is in `state`. */
+export function withdrawalError(state: CommandState, why: string): string {
+  return `${state === 'queued' ? 'Withdrawn before the phone received it' : WITHDRAWN_UNFINISHED}: ${why}`;
+}
+
+/**
+ * Whether this command settles `locked`. An unlock that was received and never reported may have
+ * run, and a phone is not shown as locked when it may not be.
+ */
+export function decidesLock({
+  type,
+  state,
+  error,
+}: Pick<CommandProgress, 'type' | 'state' | 'error'>): boolean {
+  if (type === 'lock') return state === 'done';
+  const unreported = error === UNFINISHED_ERROR || Boolean(error?.startsWith(WITHDRAWN_UNFINISHED));
+  return type === 'unlock' && (state === 'done' || unreported);
+}
+
 /** The command as time alone has left it. `lastHeardAt` is the phone's latest call. */
 export function settleCommand(command: CommandProgress, lastHeardAt: number, now: number): CommandProgress {
   if (isFinished(command.state)) return command;
@@ -73,11 +94,13 @@ export function labelMatches(typed: string, label: string): boolean {
   const fold = (value: string): string =>
     value
       .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
+      .replace(/\p{Cf}|[\ufe0e-\ufe0f]/gu, '')
       .replace(/[‘’ʼ]/g, "'")
       .replace(/\p{Pd}/gu, '-')
       .replace(/\s+/g, ' ')
       .trim()
-      .toLowerCase();
+      // Upper case has one form of the Greek sigma and, with this, one of the Turkish i.
+      .toUpperCase()
+      .replaceAll('İ', 'I');
   return fold(typed) !== '' && fold(typed) === fold(label);
 }

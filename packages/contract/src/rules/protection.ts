@@ -86,16 +86,13 @@ function canLock(facts: ProtectionFacts): Ability {
   if (!facts.adminActive) return NO_ADMIN;
   if (facts.screenLockSet === false)
     return fails(WORDING.noScreenLock, 'Ask the employee to set a PIN, pattern or password.');
-  return facts.screenLockSet ? works() : works('The phone has not said whether it has a screen lock');
+  return facts.screenLockSet ? works() : works('Not known whether the phone has a screen lock');
 }
 
 function canErase(facts: ProtectionFacts): Ability {
   if (!facts.adminActive) return NO_ADMIN;
   if (facts.eraseScope === 'none')
-    return fails(
-      'From Android 14, a device admin app cannot erase the phone',
-      'Enrol it again with a work profile, or as fully managed.',
-    );
+    return fails(WORDING.cannotErase, 'Enrol it again with a work profile, or as fully managed.');
   return works(facts.eraseScope === 'work_profile' ? 'Only the work profile would be erased' : null);
 }
 

@@ -102,7 +102,10 @@ export const phoneReportSchema = z.object({
   osVersion: text(40).min(1).optional(),
   appVersion: text(40).min(1).optional(),
   eraseScope: z.enum(ERASE_SCOPES).optional(),
-  screenLockSet: z.boolean().optional(),
+  screenLockSet: z
+    .boolean()
+    .nullish()
+    .describe("Null from a work profile that cannot see the phone's own lock"),
   locationEnabled: z.boolean().optional(),
   locationPrecise: z.boolean().optional(),
   locationPolicy: z.enum(LOCATION_OUTCOMES).optional(),
