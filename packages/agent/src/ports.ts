@@ -100,6 +100,8 @@ export interface SystemFacts {
   role: 'device_owner' | 'profile_owner' | 'admin' | 'none';
   /** A work profile that the setup wizard made, on API 30+. */
   companyOwnedProfile: boolean;
+  /** Whether the app runs as the phone's first user, and not a secondary user, a guest or a work profile. */
+  mainUser: boolean;
   canCreateWorkProfile: boolean;
   /** `canAdminGrantSensorsPermissions` on API 31+; before that, true for any owner. */
   canGrantSensors: boolean;
@@ -108,7 +110,8 @@ export interface SystemFacts {
   /** Whether policy holds each control. `locationOn` has no such state: read `locationEnabled`. */
   enforced: Record<Exclude<PolicyControl, 'locationOn'>, boolean>;
   locationEnabled: boolean;
-  screenLockSet: boolean;
+  /** Null in a work profile that has a PIN of its own and cannot see the phone's. */
+  screenLockSet: boolean | null;
   batteryUnrestricted: boolean;
   overlayAllowed: boolean;
   /** Differs in each Android process, and outlasts the JavaScript contexts inside one. */

@@ -38,6 +38,22 @@ describe.each([9600, 1, -1, -9600])('with readings in satellite time, and a cloc
   });
 });
 
+test('a movement in satellite time keeps its time between two changes of the clock', async () => {
+  const world = await fakeWorld();
+  const phone = await world.addPhone();
+  phone.faults.satelliteTime = true;
+  phone.settings.setAirplaneMode(true);
+  phone.settings.setClockError(400 * DAY_MS);
+  await world.clock.advance(20 * MINUTE_MS);
+  const movedAt = world.clock.now();
+  phone.moveTo(north(900));
+  await world.clock.settle();
+  phone.settings.setClockError(0);
+  await world.clock.advance(TICK_MS);
+  await phone.goOnline();
+  expect(timesOf(await phone.trail())).toContain(movedAt);
+});
+
 test('an erase goes ahead though the clock leaps forward just as it arrives', async () => {
   const phone = await (
     await fakeWorld()

@@ -100,6 +100,21 @@ test('an erase cut off by a flat battery is resumed at boot, before any unlock',
   expect(phone.screen.erased).toBe('device');
 });
 
+test.each([0, -30])(
+  'a boot does not resume an erase that has expired, with the clock %i days out',
+  async (days) => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.faults.wipe = 'interrupted';
+    await phone.command('erase');
+    phone.state.awaitingFirstUnlock = true;
+    await world.clock.advance(8 * DAY_MS);
+    phone.settings.setClockError(days * DAY_MS);
+    phone.reboot();
+    expect(phone.screen.erased).toBeNull();
+  },
+);
+
 test.each([
   ['its clock is right', 0],
   ['its clock was set back', -30 * DAY_MS],

@@ -47,8 +47,10 @@ describe.each(ANDROID)('%s on API %i', (mode, apiLevel, shownAs, call, erased) =
       state: 'done',
       result: { heldBy: 'pin', shownAs },
     });
-    expect(phone.screen).toMatchObject({ lockScreen: {}, emergencyCallsReachable: true });
-    expect(phone.screen.lockScreen).not.toBeNull();
+    expect(phone.screen).toMatchObject({
+      lockScreen: { text: shownAs.includes('lock_screen_text') ? 'Call us' : null },
+      emergencyCallsReachable: true,
+    });
     expect(phone.screen.notifications[0]?.body).toBe('Call us');
     expect((await phone.detail()).state).toBe('locked');
   });
@@ -95,6 +97,33 @@ test('an overlay that its holder may dismiss does not secure a phone with no PIN
   const lock = await phone.command('lock', { lockPinRequired: false });
   expect(lock).toMatchObject({ state: 'failed', error: WORDING.noScreenLock });
   expect(phone.leaveOverlay()).toBe(true);
+});
+
+test.each([
+  [28, null, /cannot tell/],
+  [30, null, /cannot tell/],
+  [31, false, /^No screen lock set$/],
+])(
+  'on API %i a work PIN does not pass for the phone’s screen lock',
+  async (apiLevel, screenLockSet, error) => {
+    const phone = await (await fakeWorld()).addPhone({ mode: 'personal_profile', apiLevel });
+    Object.assign(phone.state, { pin: null, workPin: true });
+    expect((await phone.command('lock')).error).toMatch(error);
+    expect(await phone.detail()).toMatchObject({ screenLockSet, locked: false });
+  },
+);
+
+test('a device admin in a secondary user is known to be unable to erase, before an erase is sent', async () => {
+  const phone = await (await fakeWorld()).addPhone({ mode: 'admin', apiLevel: 33, secondaryUser: true });
+  expect(await phone.detail()).toMatchObject({ eraseScope: 'none', protection: { erase: { ok: false } } });
+  await expect(phone.send('erase')).rejects.toMatchObject({ code: 'cannot_erase' });
+});
+
+test('a PIN that is set after the lock does not clear it', async () => {
+  const phone = await (await fakeWorld()).addPhone({ mode: 'admin', pin: null });
+  await phone.command('lock');
+  expect([phone.settings.setPin('6666'), phone.enterPin('6666')]).toEqual([true, true]);
+  expect(phone.state).toMatchObject({ lock: { pinSet: false }, unlockedCommandId: null });
 });
 
 test('a lock whose message could not be shown says so', async () => {

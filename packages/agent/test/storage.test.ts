@@ -133,6 +133,19 @@ describe('with a full disk', () => {
     expect([trail.length, new Set(trail.map(({ id }) => id)).size]).toEqual([7, 7]);
   });
 
+  test('locks that are offered again do not come back after the PIN', async () => {
+    const world = await fakeWorld();
+    const phone = await world.addPhone();
+    phone.faults.storageFull = true;
+    world.api.misbehave({ route: 'reportCommand', fail: true });
+    await phone.send('lock');
+    await phone.command('lock');
+    world.api.recover();
+    phone.enterPin('1234');
+    await world.clock.advance(TICK_MS);
+    expect([phone.callsTo('system.lock').length, phone.state.lock]).toEqual([2, null]);
+  });
+
   test('an unlock whose result was lost does not undo the lock that came after it', async () => {
     const world = await fakeWorld();
     const unlock = { id: '' };

@@ -148,7 +148,7 @@ export class SimulatedPhone {
     if (pin !== state.pin) return false;
     const wakes = state.awaitingFirstUnlock || state.lock !== null;
     state.awaitingFirstUnlock = state.keyguardShowing = false;
-    clearLockByHand(state);
+    if (state.lock?.pinSet) clearLockByHand(state);
     this.changed();
     if (wakes) nativeWake(this.machine);
     return true;

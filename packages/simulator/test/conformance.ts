@@ -142,6 +142,14 @@ export function conformanceSuite(newWorld: NewWorld): void {
       expect(await phone.detail()).toMatchObject({ state: 'non_compliant', batteryPct: 41 });
     });
 
+    test('a screen lock that has become unknown is not kept as set', async () => {
+      const phone = await enrol(await newWorld(), { screenLockSet: true });
+      await phone.checkIn();
+      expect((await phone.detail()).screenLockSet).toBe(true);
+      await phone.checkIn({ screenLockSet: null });
+      expect((await phone.detail()).screenLockSet).toBeNull();
+    });
+
     test('fixes are idempotent, judged one by one, and a vague one is not the position', async () => {
       const world = await newWorld();
       const { id, call, detail } = await enrol(world);
@@ -255,6 +263,26 @@ export function conformanceSuite(newWorld: NewWorld): void {
       ]);
       await world.manager('markFound', { id });
       expect(await pull()).toMatchObject([{ type: 'locate' }, { type: 'unlock' }]);
+    });
+
+    test('a lost phone whose lock found no admin rights gets another when they are back', async () => {
+      const world = await newWorld();
+      const { id, pull, checkIn } = await enrol(world, { adminActive: false });
+      await world.manager('markLost', { id, body: {} });
+      expect(await pull()).toMatchObject([{ type: 'locate' }]);
+      await checkIn();
+      expect(await pull()).toMatchObject([{ type: 'locate' }, { type: 'lock' }]);
+    });
+
+    test('an unlock that may have run before it was withdrawn leaves the phone shown as unlocked', async () => {
+      const world = await newWorld();
+      const { id, pull, report, send, detail } = await enrol(world);
+      await world.manager('markLost', { id, body: {} });
+      await report((await pull())[0]!, 'done');
+      await send('unlock');
+      await pull();
+      await world.manager('retire', { id });
+      expect(await detail()).toMatchObject({ held: true, locked: false });
     });
 
     test('retiring releases a phone unless it is lost', async () => {

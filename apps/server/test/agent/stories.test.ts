@@ -1,4 +1,3 @@
-import { commandModelSuite } from '../../../../packages/agent/test/suites/command-model.ts';
 import { commandSuite } from '../../../../packages/agent/test/suites/commands.ts';
 import { enrolmentSuite } from '../../../../packages/agent/test/suites/enrolment.ts';
 import { locationSuite } from '../../../../packages/agent/test/suites/location.ts';
@@ -9,4 +8,3 @@ const newWorld = realWorlds();
 enrolmentSuite(newWorld);
 locationSuite(newWorld);
 commandSuite(newWorld);
-commandModelSuite(newWorld, 8);

@@ -56,7 +56,7 @@ export async function erase(
   const early = objection(session, command, facts);
   if (early) return failed(early);
   const call = wipeCall(facts);
-  if (!call) return failed('From Android 14, a device admin app cannot erase the phone');
+  if (!call) return failed(WORDING.cannotErase);
   if (isClockInDoubt(session, command)) return null;
 
   // Saved first: once the server has heard `executing`, it takes silence to mean that the phone is erased.

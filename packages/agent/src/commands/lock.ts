@@ -7,6 +7,8 @@ import type { Session } from '../session.ts';
 import { done, failed, type Outcome } from './outcome.ts';
 
 const DEFAULT_MESSAGE = 'This phone has been locked by your company.';
+const SCREEN_LOCK_UNKNOWN =
+  'The screen was turned off, but this work profile has its own PIN and cannot tell whether the phone has one';
 
 export const LOCK_WITHDRAWN = 'A later lock or unlock replaced this before it took effect';
 
@@ -30,11 +32,20 @@ function lockPlan({ id, payload }: Command, facts: SystemFacts): LockPlan {
 function judge(plan: LockPlan, facts: SystemFacts, shownAs?: LockMeans[]): Outcome {
   if (facts.screenLockSet) return done({ heldBy: 'pin', shownAs });
   if (shownAs?.includes('held_overlay') && !plan.dismissible) return done({ heldBy: 'lock_task', shownAs });
-  return failed(WORDING.noScreenLock, { shownAs });
+  return failed(facts.screenLockSet === null ? SCREEN_LOCK_UNKNOWN : WORDING.noScreenLock, { shownAs });
 }
 
-/** Replies can overtake each other, so a lock or unlock acts only if no later one has. */
-async function isLatest(session: Session, command: Command): Promise<boolean> {
+/**
+ * A lock or unlock acts only if no later one has: replies can overtake each other, and a full disk forgets what
+ * has run. `later` is what followed this command in its pull.
+ */
+async function isLatest(
+  session: Session,
+  command: Command,
+  later: Command[],
+  facts: SystemFacts,
+): Promise<boolean> {
+  if (later.some(({ id }) => id === facts.lockCommandId || id === facts.unlockedCommandId)) return false;
   const issuedAt = Date.parse(command.issuedAt);
   const last = session.state.lockChangeIssuedAt ?? -Infinity;
   // One dated in the future came from a server whose clock was wrong, and must not block those after it.
@@ -43,20 +54,21 @@ async function isLatest(session: Session, command: Command): Promise<boolean> {
   return true;
 }
 
-export async function lock(session: Session, command: Command): Promise<Outcome> {
+export async function lock(session: Session, command: Command, later: Command[]): Promise<Outcome> {
   const { clock, system } = session.ports;
   const facts = await session.phone.read();
   if (!isAdminActive(facts)) return failed(WORDING.adminNotActive);
   const plan = lockPlan(command, facts);
   // Applied before the process died, and since cleared on the phone: it must not take hold twice.
   if (facts.unlockedCommandId === command.id) return judge(plan, facts);
-  if (!(await isLatest(session, command))) return failed(LOCK_WITHDRAWN);
+  if (!(await isLatest(session, command, later, facts))) return failed(LOCK_WITHDRAWN);
   return judge(plan, facts, await within(clock, SYSTEM_CALL_MS, system.lock(plan)));
 }
 
-export async function unlock(session: Session, command: Command): Promise<Outcome> {
+export async function unlock(session: Session, command: Command, later: Command[]): Promise<Outcome> {
   const { clock, system } = session.ports;
-  if (!(await isLatest(session, command))) return failed(LOCK_WITHDRAWN);
+  const facts = await session.phone.read();
+  if (!(await isLatest(session, command, later, facts))) return failed(LOCK_WITHDRAWN);
   await within(clock, SYSTEM_CALL_MS, system.clearLock());
   return done();
 }

@@ -84,9 +84,9 @@ export class CommandRunner {
     if (command.type !== 'erase') this.ledger.reportExecuting(command.id);
     switch (command.type) {
       case 'lock':
-        return lock(session, command);
+        return lock(session, command, later);
       case 'unlock':
-        return unlock(session, command);
+        return unlock(session, command, later);
       case 'locate':
         return locate(session);
       case 'ring':

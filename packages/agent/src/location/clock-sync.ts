@@ -1,4 +1,4 @@
-import { FIX_FUTURE_SLACK_MS, MINUTE_MS, SECOND_MS } from '@fdm/contract';
+import { DAY_MS, FIX_FUTURE_SLACK_MS, MINUTE_MS, SECOND_MS } from '@fdm/contract';
 import type { BufferedFix, State } from '../storage/schema.ts';
 
 /** Smaller differences are the network's delay, not the clock's error. */
@@ -48,8 +48,10 @@ function settleFixes(state: State, serverTime: number, error: number): BufferedF
     if (isVouchedFor(state, stampedAt)) return { fix, stampedAt: null };
     // After several changes neither guess may fit, and the earliest time that does is the safest.
     previous = guesses.find((time) => isBetween(time, previous, latest)) ?? previous;
-    const stamped = Date.parse(fix.takenAt);
-    const takenAt = new Date(likelyTime(stamped + previous - stampedAt, stamped, previous)).toISOString();
+    const corrected = Date.parse(fix.takenAt) + previous - stampedAt;
+    const asRead = Date.parse(fix.takenAt) - state.clockOffsetMs;
+    const possible = isBetween(corrected, previous - DAY_MS, latest);
+    const takenAt = new Date(possible ? likelyTime(corrected, asRead, previous) : asRead).toISOString();
     return { fix: { ...fix, takenAt }, stampedAt: null };
   });
 }

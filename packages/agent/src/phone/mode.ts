@@ -24,7 +24,8 @@ export function wipeCall(facts: SystemFacts): WipePlan['call'] | null {
   const { apiLevel, role } = facts;
   if (isCompanyOwned(facts) && apiLevel >= 34) return 'wipe_device';
   if (role === 'profile_owner') return facts.companyOwnedProfile ? 'wipe_parent_data' : 'wipe_data';
-  return apiLevel < 34 ? 'wipe_data' : null;
+  // From any other user the call would remove that user alone.
+  return apiLevel < 34 && facts.mainUser ? 'wipe_data' : null;
 }
 
 /** What an erase would remove, given admin rights. */

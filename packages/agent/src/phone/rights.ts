@@ -22,7 +22,7 @@ export function missingRights(facts: SystemFacts, refused: PolicyControl[]): Rig
     notifications: !granted.notifications && upToUser('notifications'),
     battery: !facts.batteryUnrestricted,
     overlay: !canShowOverlay(facts),
-    screenLock: !facts.screenLockSet,
+    screenLock: facts.screenLockSet === false,
   };
   return (Object.keys(missing) as Right[]).filter((right) => missing[right]);
 }

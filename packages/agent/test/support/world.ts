@@ -5,6 +5,7 @@ import {
   routes,
   type Command,
   type CommandRequest,
+  type Fix,
   type Route,
   type RouteInput,
   type RouteName,
@@ -188,8 +189,9 @@ export class TestPhone extends SimulatedPhone {
     return this.world.manager('getDevice', { id: this.id });
   }
 
-  async trail() {
-    return (await this.world.manager('getTrail', { id: this.id, query: { since: '30d' } })).items;
+  async trail(cursor?: string): Promise<Fix[]> {
+    const page = await this.world.manager('getTrail', { id: this.id, query: { since: '30d', cursor } });
+    return page.nextCursor ? [...page.items, ...(await this.trail(page.nextCursor))] : page.items;
   }
 
   /** Oldest first. */

@@ -21,7 +21,7 @@ export function lock(state: PhoneState, plan: LockPlan): LockMeans[] {
   // A profile's own call may lock only the profile, and with no screen lock the screen merely turns off.
   if (state.pin !== null && (plan.viaParent || !isProfile(state))) state.keyguardShowing = true;
   const shownAs = plan.means.filter((means) => takesEffect(state, means));
-  state.lock = { plan, shownAs, overlayLeft: false };
+  state.lock = { plan, shownAs, pinSet: state.pin !== null, overlayLeft: false };
   state.unlockedCommandId = null;
   return shownAs;
 }
@@ -42,6 +42,7 @@ function scopeOf(state: PhoneState, call: WipePlan['call']): 'device' | 'work_pr
   }
   if (call === 'wipe_data' && isProfile(state)) return 'work_profile';
   if (call === 'wipe_parent_data' && mode !== 'company_profile') refuse('Caller may not wipe the parent');
+  if (state.secondaryUser) throw new Error("The app is not installed for the phone's main user");
   if (apiLevel >= 34) throw new Error('IllegalStateException: User 0 is a system user and cannot be removed');
   return 'device';
 }

@@ -44,18 +44,25 @@ export function hasBackgroundLocation({ granted, apiLevel }: PhoneState): boolea
   return granted.coarseLocation && (apiLevel < 29 || granted.backgroundLocation);
 }
 
+/** A work PIN hides the phone's until Android 12, and Android 8 does not even say that it is one. */
+function screenLockSet(state: PhoneState): boolean | null {
+  if (!isProfile(state) || !state.workPin || state.apiLevel >= 31) return state.pin !== null;
+  return state.apiLevel < 28 ? true : null;
+}
+
 export function readFacts(state: PhoneState): SystemFacts {
   const roles = { fully_managed: 'device_owner', admin: 'admin', unmanaged: 'none' } as const;
   return {
     apiLevel: state.apiLevel,
     role: isProfile(state) ? 'profile_owner' : roles[state.mode as keyof typeof roles],
     companyOwnedProfile: state.mode === 'company_profile',
+    mainUser: !isProfile(state) && !state.secondaryUser,
     canCreateWorkProfile: !OWNERS.includes(state.mode),
     canGrantSensors: canGrantSensors(state),
     granted: { ...state.granted, backgroundLocation: hasBackgroundLocation(state) },
     enforced: { ...state.enforced },
     locationEnabled: state.locationOn,
-    screenLockSet: state.pin !== null,
+    screenLockSet: screenLockSet(state),
     batteryUnrestricted: state.batteryUnrestricted,
     overlayAllowed: state.overlayAllowed,
     processId: String(state.processCount),

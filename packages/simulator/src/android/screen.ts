@@ -36,7 +36,7 @@ export function screenOf(state: PhoneState, prompt: Prompt | null): Screen {
           afterRestart: state.awaitingFirstUnlock,
         }
       : null,
-    overlay: hasOverlay ? { message, held, dismissible: lock.plan.dismissible && state.pin === null } : null,
+    overlay: hasOverlay ? { message, held, dismissible: lock.plan.dismissible && !lock.pinSet } : null,
     // Before Android 9 lock task mode cannot be told to keep the lock screen, which is what offers them.
     emergencyCallsReachable: !(held && state.apiLevel < 28),
     notifications: [

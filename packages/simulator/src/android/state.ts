@@ -40,6 +40,10 @@ export interface PhoneSetup {
   model: string;
   /** Null for a phone with no screen lock. */
   pin: string | null;
+  /** A work profile with a PIN of its own, apart from the phone's. */
+  workPin: boolean;
+  /** The app is installed for a second user or a guest. */
+  secondaryUser: boolean;
   position: Point;
   batteryPct: number;
   apps: App[];
@@ -75,9 +79,10 @@ export interface PhoneState extends PhoneSetup {
   notifications: Notice[];
   ringing: { until: number; volumeBeforePct: number } | null;
 
-  lock: { plan: LockPlan; shownAs: LockMeans[]; overlayLeft: boolean } | null;
+  /** `pinSet` is as it was when the lock came: a PIN that a thief sets afterwards proves nothing. */
+  lock: { plan: LockPlan; shownAs: LockMeans[]; pinSet: boolean; overlayLeft: boolean } | null;
   unlockedCommandId: string | null;
-  pendingWipe: WipePlan | null;
+  pendingWipe: (WipePlan & { savedAt: number }) | null;
   erased: 'device' | 'work_profile' | null;
 
   tick: { intervalS: number; nextAt: number } | null;
@@ -94,6 +99,8 @@ const DEFAULT_SETUP: PhoneSetup = {
   apiLevel: 34,
   model: 'Pixel 8',
   pin: '1234',
+  workPin: false,
+  secondaryUser: false,
   position: { lat: 51.5074, lng: -0.1278 },
   batteryPct: 80,
   apps: [

@@ -74,7 +74,7 @@ export function nativeModule(machine: Machine): NativeModule {
     async wipe(plan) {
       if (faults.wipe !== 'interrupted') return erase(plan);
       delete faults.wipe;
-      state.pendingWipe = plan;
+      state.pendingWipe = { ...plan, savedAt: phoneTime(machine) };
       machine.kill();
     },
 
@@ -100,7 +100,13 @@ export function nativeModule(machine: Machine): NativeModule {
     state.pendingWipe = null;
     if (state.lock) state.lock.overlayLeft = false;
     if (state.watch) state.watch.placed = state.locationOn;
-    if (plan && phoneTime(machine) <= plan.notAfter && faults.wipe !== 'throws') erase(plan);
+    const now = phoneTime(machine);
+    if (!plan || now < plan.savedAt || now > plan.notAfter) return;
+    try {
+      erase(plan);
+    } catch {
+      // The agent tries again after the first unlock, and reports the refusal.
+    }
   }
 
   armTick();

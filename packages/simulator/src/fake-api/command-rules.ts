@@ -1,8 +1,12 @@
 import {
   COMMAND_LIFETIME_MS,
+  decidesLock,
   isFinished,
+  mustHold,
   needsAdmin,
+  payloadFor,
   settleCommand,
+  withdrawalError,
   WORDING,
   type Command,
   type CommandProgress,
@@ -39,6 +43,17 @@ export function noticePinUnlock(device: DeviceRecord, now: number): void {
     Object.assign(device, { lock: null, pinUnlockedAt: now });
 }
 
+/** Reports can arrive in any order, so a lock or unlock counts only if no later one has. */
+function applyLockChange(device: DeviceRecord, command: Command, now: number): void {
+  if (laterLockChanges(device, command).some(decidesLock)) return;
+  Object.assign(device, { lock: command.type === 'lock' ? command : null, pinUnlockedAt: null });
+  noticePinUnlock(device, now);
+}
+
+function noticeMissedLock(device: DeviceRecord, lock: Command): void {
+  if (device.lost && laterLockChanges(device, lock).length === 0) device.relockDue = true;
+}
+
 export function move(
   device: DeviceRecord,
   command: Command,
@@ -49,27 +64,25 @@ export function move(
   Object.assign(command, { state, error, result, updatedAt: iso(now) });
   command.timeline.push({ state, at: iso(now) });
 
-  if (command === device.erase) device.held ||= device.retiredAt !== null && state !== 'done';
-  if (state !== 'done' || (command.type !== 'lock' && command.type !== 'unlock')) return;
-  if (laterLockChanges(device, command).some((later) => later.state === 'done')) return;
-  Object.assign(device, { lock: command.type === 'lock' ? command : null, pinUnlockedAt: null });
-  noticePinUnlock(device, now);
+  if (command === device.erase)
+    device.held ||= device.retiredAt !== null && mustHold(device.lost !== null, state);
+  if (command.type === 'lock' && error === WORDING.adminNotActive) noticeMissedLock(device, command);
+  if (decidesLock(command)) applyLockChange(device, command, now);
 }
 
-export function withdraw(device: DeviceRecord, commands: Command[], now: number): void {
-  for (const command of commands) move(device, command, { state: 'failed', error: 'Withdrawn' }, now);
+export function withdraw(device: DeviceRecord, commands: Command[], now: number, why: string): void {
+  for (const command of commands)
+    move(device, command, { state: 'failed', error: withdrawalError(command.state, why) }, now);
 }
 
 export function issue(records: Records, device: DeviceRecord, by: User, request: CommandRequest): Command {
   const now = records.clock.now();
-  const { type, payload: { message, lockPinRequired = true, eraseScope = device.facts.eraseScope } = {} } =
-    request;
-  const payloads = { lock: { message, lockPinRequired }, erase: { eraseScope }, message: { message } };
+  const { type } = request;
   const command: Command = {
     id: request.id ?? records.random.uuid(),
     deviceId: device.id,
     type,
-    payload: type in payloads ? payloads[type as keyof typeof payloads] : {},
+    payload: payloadFor(request, device.facts.eraseScope),
     state: 'queued',
     issuedBy: by.id,
     issuedByName: by.displayName,
@@ -100,8 +113,7 @@ export function settle(device: DeviceRecord, now: number): DeviceRecord {
     const settled = settleCommand(progressOf(command), device.lastHeardAt, now);
     if (settled.state === command.state) continue;
     move(device, command, settled, settled.updatedAt);
-    if (command.type === 'lock' && device.lost && laterLockChanges(device, command).length === 0)
-      device.relockDue = true;
+    if (command.type === 'lock') noticeMissedLock(device, command);
   }
   return device;
 }

@@ -1,4 +1,12 @@
-import { ApiError, labelMatches, movesForward, SECOND_MS, WORDING, type Command } from '@fdm/contract';
+import {
+  ApiError,
+  isEraseVerdict,
+  labelMatches,
+  movesForward,
+  SECOND_MS,
+  WORDING,
+  type Command,
+} from '@fdm/contract';
 import { untilAborted } from '../transport.ts';
 import { isErasing, issue, move, noticeCall, openDevice, settle, unfinished } from './command-rules.ts';
 import {
@@ -64,8 +72,7 @@ export const commandHandlers: Handlers = {
   reportCommand(records, call) {
     const { state, error, result } = call.body;
     const [device, command] = findCommand(records, call);
-    // The phone's own verdict replaces the presumption that its erase was done.
-    const verdict = command.type === 'erase' && command.state === 'done' && state !== 'executing';
+    const verdict = isEraseVerdict(command, state);
     if (!verdict) noticeCall(records, device);
     if (verdict ? state === 'failed' : movesForward(command.state, state)) {
       move(device, command, { state, result, error: state === 'failed' ? error : null }, records.clock.now());

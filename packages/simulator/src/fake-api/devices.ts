@@ -1,4 +1,11 @@
-import { ApiError, CURRENT_RELEASE, DAY_MS, fixIntervalS, phoneReportSchema } from '@fdm/contract';
+import {
+  ApiError,
+  CURRENT_RELEASE,
+  fixIntervalS,
+  isInventoryWanted,
+  mustHold,
+  phoneReportSchema,
+} from '@fdm/contract';
 import {
   isErasing,
   isReleased,
@@ -14,9 +21,9 @@ import { findDevice, iso, whole, type DeviceRecord, type Handlers } from './reco
 import { toDevice } from './view.ts';
 
 function wantsInventory({ facts, retiredAt, inventory }: DeviceRecord, now: number): boolean {
-  const { takenAt, requestedAt } = inventory;
-  const due = requestedAt !== null || takenAt === null || now - Date.parse(takenAt) >= DAY_MS;
-  return due && facts.activationMode === 'fully_managed' && retiredAt === null;
+  const inventoryAt = inventory.takenAt === null ? null : Date.parse(inventory.takenAt);
+  const inventoryRequested = inventory.requestedAt !== null;
+  return isInventoryWanted({ ...facts, retired: retiredAt !== null, inventoryAt, inventoryRequested }, now);
 }
 
 export const deviceHandlers: Handlers = {
@@ -96,6 +103,7 @@ export const deviceHandlers: Handlers = {
       device,
       unfinished(device).filter(({ type }) => type === 'lock'),
       now,
+      'it was marked found',
     );
     if (!erasing && device.retiredAt === null)
       issue(records, device, call.principal.user, { type: 'unlock' });
@@ -106,13 +114,14 @@ export const deviceHandlers: Handlers = {
     const now = records.clock.now();
     const device = openDevice(records, call);
     if (device.retiredAt !== null) return toDevice(device, now);
-    const held = device.lost !== null || (device.erase !== null && device.erase.state !== 'done');
+    const held = mustHold(device.lost !== null, device.erase?.state ?? null);
     Object.assign(device, { retiredAt: now, held, attempt: null });
     device.line.deviceId = null;
     withdraw(
       device,
       unfinished(device).filter(({ type }) => !(held && (type === 'lock' || type === 'erase'))),
       now,
+      'it was retired',
     );
     return toDevice(device, now);
   },

@@ -43,7 +43,7 @@ export interface DeviceRecord {
   lastHeardAt: number;
   droppedFixes: number;
   lost: { at: number; by: User; message?: string } | null;
-  /** The last lock of a lost phone ran out of time, or could not be sent. */
+  /** The last lock of a lost phone ran out of time, found no admin rights, or could not be sent. */
   relockDue: boolean;
   lock: Command | null;
   unlockedCommandId?: string;
