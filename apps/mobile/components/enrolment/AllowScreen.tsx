@@ -1,16 +1,17 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { usePhone } from '@/lib/hooks/use-phone';
 import { RightStep } from './RightStep';
-
-const leave = (): void => (router.canGoBack() ? router.back() : router.replace('/status'));
+import { toStatus, ToStatus } from './ToStatus';
 
 /** Mends one missing right, from Status. */
-export function AllowScreen(): ReactElement | null {
+export function AllowScreen(): ReactElement {
   const params = useLocalSearchParams<{ right: string }>();
-  const right = usePhone().status.phone.missingRights.find((missing) => missing === params.right);
-  useEffect(() => {
-    if (!right) leave();
-  }, [right]);
-  return right ? <RightStep right={right} onSkip={leave} /> : null;
+  const { phone, enrolment } = usePhone().status;
+  const right = phone.missingRights.find((missing) => missing === params.right);
+  return right && enrolment?.standing === 'managed' ? (
+    <RightStep right={right} onSkip={toStatus} />
+  ) : (
+    <ToStatus />
+  );
 }

@@ -1,17 +1,19 @@
 import { ApiError, enrolRequest, type ErrorCode } from '@fdm/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Card, Divider, FormField, Item, Notice, Rise, Screen } from '@/components/ui';
 import { call } from '@/lib/api/call';
 import { MODE_LABELS } from '@/lib/constants/devices';
 import { MODE_MEANINGS } from '@/lib/constants/policy';
-import { usePhone } from '@/lib/hooks/use-phone';
+import { useHasWorkCopy, usePhone } from '@/lib/hooks/use-phone';
 import { signOut, useSession } from '@/lib/stores/session';
 import { confirmByTouch } from '@/lib/utils/haptics';
 import { Powers } from './Powers';
+import { ToStatus } from './ToStatus';
+import { OpenWorkCopy, WorkProfileOffer } from './WorkProfileOffer';
 
 const enrolForm = enrolRequest.pick({ msisdn: true, code: true });
 
@@ -23,8 +25,9 @@ const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
 
 function EnrolForm(): ReactElement {
   const { agent, status } = usePhone();
-  const { msisdn = status.enrolment?.msisdn ?? '', code = '' } = status.enrolment
-    ? {}
+  // The code that set-up passed in was spent by the first enrolment.
+  const { msisdn = '', code = '' } = status.enrolment
+    ? { msisdn: status.enrolment.msisdn }
     : status.phone.provisioned;
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(enrolForm),
@@ -73,21 +76,13 @@ function EnrolForm(): ReactElement {
   );
 }
 
-export function EnrolScreen(): ReactElement {
-  const { phone, enrolment } = usePhone().status;
-  const user = useSession((session) => session.user);
-  if (enrolment?.standing === 'managed' || enrolment?.standing === 'held') return <Redirect href="/status" />;
-
+function Steps({ signedIn }: { signedIn: boolean }): ReactElement {
+  const { phone } = usePhone().status;
   const { icon, summary } = MODE_MEANINGS[phone.mode];
   return (
-    <Screen
-      width="narrow"
-      title="Enrolment"
-      subtitle={user ? `Add this phone to ${user.companyName}` : 'Add this phone to your company'}
-      back={enrolment ? '/status' : undefined}
-    >
+    <>
       <Rise>
-        {user ? (
+        {signedIn ? (
           <EnrolForm />
         ) : (
           <Notice
@@ -99,13 +94,32 @@ export function EnrolScreen(): ReactElement {
         )}
       </Rise>
       <Rise order={1}>
-        <Card title="Activation mode" className="mt-2">
+        <WorkProfileOffer />
+        <Card title="Activation mode">
           <Item icon={icon} title={MODE_LABELS[phone.mode]} detail={summary} />
           <Divider />
           <Powers phone={phone} />
         </Card>
-        {user && <Button kind="plain" label={`Not ${user.displayName}? Sign out`} onPress={signOut} />}
       </Rise>
+    </>
+  );
+}
+
+export function EnrolScreen(): ReactElement {
+  const { enrolment } = usePhone().status;
+  const user = useSession((session) => session.user);
+  const hasWorkCopy = useHasWorkCopy();
+  if (enrolment?.standing === 'managed' || enrolment?.standing === 'held') return <ToStatus />;
+
+  return (
+    <Screen
+      width="narrow"
+      title="Enrolment"
+      subtitle={`Add this phone to ${user?.companyName ?? 'your company'}`}
+      back={enrolment ? '/status' : undefined}
+    >
+      {hasWorkCopy ? <OpenWorkCopy /> : <Steps signedIn={user !== null} />}
+      {user && <Button kind="plain" label={`Not ${user.displayName}? Sign out`} onPress={signOut} />}
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import type { EnrolmentStatus, Right } from '@fdm/agent';
-import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Card, Divider, Fact } from '@/components/ui';
 import { MODE_LABELS } from '@/lib/constants/devices';
 import { MODE_MEANINGS } from '@/lib/constants/policy';
-import { askable } from '@/lib/constants/rights';
+import { askable, RIGHTS } from '@/lib/constants/rights';
 import { finishGuide, useGuideDue, usePhone } from '@/lib/hooks/use-phone';
 import { Powers } from './Powers';
 import { RightStep } from './RightStep';
 import { Step } from './Step';
+import { ToStatus } from './ToStatus';
 
 function Guide({ enrolment: { deviceId, ownerLabel } }: { enrolment: EnrolmentStatus }): ReactElement | null {
   const { phone } = usePhone().status;
@@ -24,7 +24,10 @@ function Guide({ enrolment: { deviceId, ownerLabel } }: { enrolment: EnrolmentSt
     if (finished) finishGuide(deviceId);
   }, [finished, deviceId]);
 
-  const progress = { step: 1 + met.length, steps: 1 + new Set([...met, ...phone.missingRights]).size };
+  const toCome = phone.missingRights.filter(
+    (missing) => !skipped.some((other) => other === RIGHTS[missing].needs),
+  );
+  const progress = { step: 1 + met.length, steps: 1 + new Set([...met, ...toCome]).size };
   if (begun)
     return right ? (
       <RightStep
@@ -58,5 +61,5 @@ function Guide({ enrolment: { deviceId, ownerLabel } }: { enrolment: EnrolmentSt
 /** After enrolment: the mode, then each right that it needs. */
 export function GuideScreen(): ReactElement {
   const { enrolment } = usePhone().status;
-  return useGuideDue() && enrolment ? <Guide enrolment={enrolment} /> : <Redirect href="/status" />;
+  return useGuideDue() && enrolment ? <Guide enrolment={enrolment} /> : <ToStatus />;
 }

@@ -22,7 +22,6 @@ export function RightStep({ right, progress, onSkip }: Props): ReactElement {
     async mutationFn() {
       const answer = await prompts.request(right);
       await agent.refresh();
-      void agent.wake('manual');
       return answer;
     },
   });

@@ -1,15 +1,20 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Glyph, Rise, Screen, Text } from '@/components/ui';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glyph, Rise, Text } from '@/components/ui';
+import { column, Page } from '@/components/ui/Screen';
 import type { Icon } from '@/lib/theme/icons';
+
+/** Below this height, at the ordinary text size, the halo shrinks. */
+const ROOM_FOR_HALO = 680;
 
 interface HeroProps {
   icon: Icon;
   kicker?: string;
   title: string;
   body: string;
-  /** Leaves room for what follows on a short screen. */
+  /** Leaves more room for what follows. */
   compact?: boolean;
 }
 
@@ -27,10 +32,11 @@ function Halo({ icon, compact }: Pick<HeroProps, 'icon' | 'compact'>): ReactElem
 }
 
 export function Hero({ icon, kicker, title, body, compact }: HeroProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Rise>
       <View className="items-center gap-2 pb-2">
-        <Halo icon={icon} compact={compact} />
+        <Halo icon={icon} compact={compact || height < ROOM_FOR_HALO * fontScale} />
         {kicker && (
           <Text variant="badge" tone="brand" className="pt-2 text-center uppercase tracking-[1.5px]">
             {kicker}
@@ -55,7 +61,11 @@ export interface Progress {
 
 function Dots({ step, steps }: Progress): ReactElement {
   return (
-    <View role="img" aria-label={`Step ${step} of ${steps}`} className="flex-row justify-center gap-1.5 py-2">
+    <View
+      role="img"
+      aria-label={`Step ${step} of ${steps}`}
+      className="flex-row justify-center gap-1.5 pb-3 pt-2"
+    >
       {Array.from({ length: steps }, (_, index) => (
         <View
           key={index}
@@ -76,18 +86,21 @@ interface StepProps extends HeroProps {
   children?: ReactNode;
 }
 
-/** One page of the guided set-up: what it is about in the middle, and its buttons under the thumb. */
+/** One page of the guided set-up. Its text scrolls, and its buttons stay under the thumb. */
 export function Step({ progress, actions, children, ...hero }: StepProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Screen width="narrow">
-      <View className="grow justify-center gap-3">
-        <Hero {...hero} />
-        <Rise order={2}>{children}</Rise>
-      </View>
-      <View className="gap-2">
+    <Page>
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
+        <View className={clsx(column('narrow'), 'grow justify-center gap-3 py-4')}>
+          <Hero {...hero} />
+          <Rise order={2}>{children}</Rise>
+        </View>
+      </ScrollView>
+      <View className={clsx(column('narrow'), 'gap-1 pt-1')} style={{ paddingBottom: bottom + 12 }}>
         {progress && progress.steps > 1 && <Dots {...progress} />}
         {actions}
       </View>
-    </Screen>
+    </Page>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button, Card, IconTile, Rise, Screen, Text } from '@/components/ui';
 import { usePhone } from '@/lib/hooks/use-phone';
 import { ArrowClockwiseIcon } from '@/lib/theme/icons';
+import { formatTime } from '@/lib/utils/format';
 import { Alerts, MissingRights } from './Alerts';
 import { Figures } from './Figures';
 import { Collected, Messages, Policy } from './Sections';
@@ -14,10 +15,10 @@ import { verdictOf } from './standing';
 
 function Standing({ enrolment }: { enrolment: EnrolmentStatus }): ReactElement {
   const { agent, status } = usePhone();
-  const { label, icon, tone, detail } = verdictOf(enrolment, status.phone);
+  const { label, icon, tone, detail } = verdictOf(enrolment, status);
   const checkIn = useMutation({ mutationFn: () => agent.wake('manual') });
-  const cutOff = enrolment.standing === 'released' || enrolment.standing === 'no_credential';
-  const answered = checkIn.isSuccess && enrolment.offlineSince === null && enrolment.queuedCheckIns === 0;
+  const { standing, offlineSince, lastCheckInAt } = enrolment;
+  const cutOff = standing === 'released' || standing === 'no_credential';
 
   return (
     <Card>
@@ -46,7 +47,9 @@ function Standing({ enrolment }: { enrolment: EnrolmentStatus }): ReactElement {
       )}
       {checkIn.isSuccess && !cutOff && (
         <Text variant="caption" tone="quiet" aria-live="polite" className="text-center">
-          {answered ? 'Checked in' : 'Check-in queued'}
+          {offlineSince === null && lastCheckInAt !== null
+            ? `Checked in at ${formatTime(lastCheckInAt, status.now)}`
+            : 'Check-in queued'}
         </Text>
       )}
     </Card>

@@ -1,5 +1,5 @@
-import type { EnrolmentStatus, PhoneStatus } from '@fdm/agent';
-import { WORDING, type ActivationMode, type DeviceState } from '@fdm/contract';
+import type { AgentStatus, EnrolmentStatus } from '@fdm/agent';
+import { SILENCE_LIMIT_MS, WORDING, type ActivationMode, type DeviceState } from '@fdm/contract';
 import { STATE_LOOKS, type Look } from '@/lib/constants/devices';
 import {
   ArchiveIcon,
@@ -28,14 +28,14 @@ const STATE_DETAILS: Partial<Record<DeviceState, string>> = {
 };
 
 /** The headline of Status: how this phone stands with the company, and what to do about it. */
-export function verdictOf(enrolment: EnrolmentStatus, phone: PhoneStatus): Verdict {
+export function verdictOf(enrolment: EnrolmentStatus, status: AgentStatus): Verdict {
   switch (enrolment.standing) {
     case 'released':
       return {
         label: 'No longer managed',
         icon: ArchiveIcon,
         tone: 'quiet',
-        detail: `Your fleet manager retired this phone. Nothing more is collected. ${AFTER_RETIREMENT[phone.mode]}`,
+        detail: `Your fleet manager retired this phone. Nothing more is collected. ${AFTER_RETIREMENT[status.phone.mode]}`,
       };
     case 'held':
       return {
@@ -54,11 +54,11 @@ export function verdictOf(enrolment: EnrolmentStatus, phone: PhoneStatus): Verdi
           'This phone has lost its credential, so it cannot check in or be found. Ask your fleet manager to retire it and give you a new code, then enrol again.',
       };
     case 'managed':
-      return complianceOf(enrolment, phone);
+      return complianceOf(enrolment, status);
   }
 }
 
-function complianceOf(enrolment: EnrolmentStatus, phone: PhoneStatus): Verdict {
+function complianceOf(enrolment: EnrolmentStatus, { phone, now }: AgentStatus): Verdict {
   const failing = { label: 'Not compliant', icon: ShieldWarningIcon, tone: 'warning' } as const;
   // The phone knows this before the server does.
   if (!phone.adminActive) return { ...failing, detail: `${WORDING.adminNotActive}. Turn it on below.` };
@@ -68,6 +68,11 @@ function complianceOf(enrolment: EnrolmentStatus, phone: PhoneStatus): Verdict {
       icon: ClockIcon,
       tone: 'info',
       detail: 'Connect to the internet to finish.',
+    };
+  if (now - enrolment.lastCheckInAt >= SILENCE_LIMIT_MS)
+    return {
+      ...failing,
+      detail: 'It has not checked in for 24 hours. Connect to the internet to put this right.',
     };
   if (!enrolment.compliant)
     return { ...failing, detail: 'Connect to the internet and check in to put this right.' };

@@ -47,7 +47,7 @@ export const RIGHTS: Record<Right, RightWording> = {
     title: 'Allow location',
     why: LOCATION_DISCLOSURE,
     choose: 'When Android asks, allow precise location while using the app.',
-    inSettings: 'In Settings, open “Permissions”, then “Location”, and allow it.',
+    inSettings: 'In Settings, open “Permissions”, then “Location”, and allow it all the time.',
     without: 'This phone cannot be found if it is lost.',
   },
   preciseLocation: {

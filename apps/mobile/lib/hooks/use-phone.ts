@@ -5,9 +5,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { loadPhone, type Phone } from '@/lib/phone/runtime';
+import { serverUrl } from '@/lib/phone/server-url';
 import { store } from '@/lib/storage/store';
 
 const GUIDED_KEY = 'guided-device';
+const WORK_PROFILE_KEY = 'work-profile-chosen';
 /** Keeps ages current, and notices a switch moved in quick settings, which sends the app no event. */
 const REREAD_MS = 15 * SECOND_MS;
 
@@ -21,18 +23,32 @@ interface PhoneLink {
   phone?: LinkedPhone;
   /** The enrolment whose guided set-up was seen to its end. */
   guidedDeviceId: string | null;
+  /** This copy of the app asked Android for a work profile, and was not told that it failed. */
+  workProfileChosen: boolean;
 }
 
-export const usePhoneState = create<PhoneLink>(() => ({ state: 'loading', guidedDeviceId: null }));
+export const usePhoneState = create<PhoneLink>(() => ({
+  state: 'loading',
+  guidedDeviceId: null,
+  workProfileChosen: false,
+}));
 
 /** Loads the agent and follows its status. Called again to retry after a failure. */
 export async function linkPhone(): Promise<void> {
   try {
     const phone = await loadPhone();
     if (!phone) return usePhoneState.setState({ state: 'absent' });
-    usePhoneState.setState({ guidedDeviceId: await store.get(GUIDED_KEY) });
-    const publish = (status: AgentStatus): void =>
+    usePhoneState.setState({
+      guidedDeviceId: await store.get(GUIDED_KEY),
+      workProfileChosen: (await store.get(WORK_PROFILE_KEY)) === 'true',
+    });
+    const publish = (status: AgentStatus): void => {
+      const before = usePhoneState.getState().phone?.status;
       usePhoneState.setState({ state: 'ready', phone: { ...phone, status } });
+      // The manager hears of a right that was granted or taken away now, not at the next tick.
+      if (before?.enrolment && before.phone.missingRights.join() !== status.phone.missingRights.join())
+        void phone.agent.wake('manual');
+    };
     publish(await phone.agent.refresh());
     phone.agent.subscribe(publish);
   } catch {
@@ -97,6 +113,27 @@ export function finishGuide(deviceId: string): void {
   usePhoneState.setState({ guidedDeviceId: deviceId });
   // If this is not saved, the guide merely shows once more.
   store.set({ [GUIDED_KEY]: deviceId }).catch(() => undefined);
+}
+
+async function chooseWorkProfile(workProfileChosen: boolean): Promise<void> {
+  await store.set({ [WORK_PROFILE_KEY]: String(workProfileChosen) });
+  usePhoneState.setState({ workProfileChosen });
+}
+
+/** Says whether Android made one. The choice is saved first, since the app may be killed meanwhile. */
+export async function createWorkProfile({ agent, prompts, status }: LinkedPhone): Promise<boolean> {
+  // The copy inside the profile starts with empty storage, so it is handed what this one knows.
+  const extras = { ...status.phone.provisioned, serverUrl: (await serverUrl()) ?? undefined };
+  await chooseWorkProfile(true);
+  const made = await prompts.createWorkProfile(extras);
+  await (made ? agent.refresh() : chooseWorkProfile(false));
+  return made;
+}
+
+/** True in the personal copy of the app while its work profile exists. Enrolling here would expose the whole phone. */
+export function useHasWorkCopy(): boolean {
+  const { mode, canCreateWorkProfile } = usePhone().status.phone;
+  return usePhoneState((link) => link.workProfileChosen) && mode === 'admin' && !canCreateWorkProfile;
 }
 
 /** What was changed in Settings is read when the app comes back to the front. */
