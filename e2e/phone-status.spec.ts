@@ -95,3 +95,29 @@ test('C6: a lock comes back after an offline restart, and the PIN clears it', as
   await handset.passTime('15 min');
   await expect.poll(device).toMatchObject({ locked: false, state: 'active' });
 });
+
+test('a phone that is offline for a day, and then loses its credential, says each', async ({
+  handset,
+  company,
+  stage,
+}) => {
+  const { id } = await handset.enrol(await company.addLine('ليلى منصور 田中 美咲'), 'Company work profile');
+  await handset.toggle('Airplane mode', true);
+  await handset.tap('Check in now');
+  await expect(handset.text('Check-in queued')).toBeVisible();
+  await expect(handset.heading('Compliant')).toBeVisible();
+  await handset.passTime('1 day');
+  await expect(handset.heading('Not compliant')).toBeVisible();
+  await expect(handset.text('has not checked in for 24 hours')).toBeVisible();
+
+  await stage.database.owner
+    .updateTable('sessions')
+    .set({ ended: true })
+    .where('deviceId', '=', id)
+    .execute();
+  await handset.toggle('Airplane mode', false);
+  await expect(handset.heading('Cut off from your company')).toBeVisible();
+  await expect(handset.text('Ask your fleet manager to retire it')).toBeVisible();
+  await handset.page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(handset.page);
+});

@@ -47,6 +47,11 @@ export class Handset {
     await this.page.getByRole('button', { name, exact: true }).click();
   }
 
+  async closeApp() {
+    await this.control('Close the app');
+    await expect(this.layer('Home screen')).toBeVisible();
+  }
+
   async toggle(name: string, on: boolean) {
     const box = this.page.getByRole('checkbox', { name });
     await box.click();
@@ -69,9 +74,9 @@ export class Handset {
     await this.page.goto('/console/simulator');
     await this.page.getByRole('radio', { name: mode, exact: true }).click();
     await this.page.getByRole('radio', { name: android, exact: true }).click();
-    const old = await this.page.locator('iframe').elementHandle();
+    const old = await this.page.locator('iframe').elementHandles();
     await this.control('Start a new phone');
-    await old?.waitForElementState('hidden');
+    await old[0]?.waitForElementState('hidden');
   }
 
   async signIn() {
