@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { WORDING } from './wording.ts';
 
 /** Every refusal, with its HTTP status and the sentence used when no more exact one is given. */
-export const ERRORS = {
+const ERRORS = {
   invalid_request: [400, 'The request is not valid'],
   unauthorized: [401, 'Sign in again'],
   invalid_credentials: [401, 'Wrong email or password'],

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Tokens } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
 import { dropOldData } from '../../src/jobs/upkeep.ts';
 import { changeUser, resetPassword, setDisabled } from '../../src/operator/users.ts';
-import { Client, PASSWORD, type TestUser } from '../support/server.ts';
+import { Client, PASSWORD, startTestServer, type TestUser } from '../support/server.ts';
 import { auditTrail, outcome, refusal, useServer } from '../support/suite.ts';
 
 const suite = useServer();
@@ -207,4 +207,16 @@ describe("a phone's credential", () => {
     expect(claimsOf(accessToken).role).toBe('device_user');
     expect(await statusWith(accessToken)).toBe(403);
   });
+});
+
+test('a deleted signing key is replaced at the next start, which signs nobody out', async () => {
+  const { company, server } = suite;
+  const phone = await company.addPhone();
+  await server.sql('DELETE FROM signing_key');
+  const restarted = await startTestServer(server);
+  const { status } = await restarted.fetch('/lines', { token: company.manager.tokens.accessToken });
+  const callers = [company.manager, phone].map((caller) => caller.via(restarted));
+  const outcomes = await Promise.all(callers.map((one) => outcome(one.call('getDevice', { id: phone.id }))));
+  await restarted.close();
+  expect([status, ...outcomes]).toEqual([401, 'ok', 'ok']);
 });

@@ -88,6 +88,17 @@ describe('a push', () => {
     expect(received).toMatchObject([{ body: [{ to: pushToken }] }]);
   });
 
+  test('is sent once when two nodes work the queue', async () => {
+    const second = await startTestServer({ ...suite.server, env: { FDM_PUSH: 'on' } });
+    const phones = await Promise.all(Array.from({ length: 10 }, () => suite.company.addPhone()));
+    const tokens = phones.map(({ id }) => `ExponentPushToken[${id}]`);
+    await Promise.all(phones.map((one, index) => one.checkIn({ pushToken: tokens[index] })));
+    await Promise.all(phones.map((one) => one.send('ring')));
+    await queueRestsAt(...phones.map((): [string, number] => ['check_receipt', 0]));
+    await second.close();
+    expect(received.map(({ body }) => (body as [{ to: string }])[0].to).sort()).toEqual(tokens.sort());
+  });
+
   test('is not sent for a refused command, to a phone with no token, or with push off', async () => {
     expect(await outcome(phone.send('erase', { confirmLabel: 'Wrong' }))).toBe('label_mismatch');
     const tokenless = await suite.company.addPhone();

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   routes,
@@ -31,6 +31,7 @@ import { freshDatabaseUrl } from './postgres.ts';
 
 export const PASSWORD = 'correct horse battery';
 const passwordHash = hashPassword(PASSWORD);
+let linesMade = 0;
 
 /** Stands still until a test moves it. */
 export class TestClock {
@@ -210,7 +211,7 @@ export class TestCompany {
   }
 
   addLine(values: Partial<Omit<TestLine, 'id'>> = {}): Promise<TestLine> {
-    const msisdn = `+4474${randomInt(10_000_000, 100_000_000)}`;
+    const msisdn = `+4474${10_000_000 + linesMade++}`;
     return this.server.database.owner
       .insertInto('lines')
       .values({ companyId: this.id, msisdn, ownerLabel: 'Sam Field', ...values })

@@ -32,7 +32,7 @@ export interface CommandProgress {
 }
 
 export const UNFINISHED_ERROR = 'The phone received this but never reported the result';
-export const UNFINISHED_ERASE_ERROR = `${UNFINISHED_ERROR}. It may have been erased`;
+const UNFINISHED_ERASE_ERROR = `${UNFINISHED_ERROR}. It may have been erased`;
 
 const WITHDRAWN_UNFINISHED = 'Withdrawn before the phone reported a result';
 

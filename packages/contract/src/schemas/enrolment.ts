@@ -5,7 +5,7 @@ import { tokensSchema } from './auth.ts';
 import { idSchema, listOf, pageQuery, text, timeSchema } from './common.ts';
 import { deviceSchema, phoneReportSchema } from './devices.ts';
 
-export const lineSchema = z.object({
+const lineSchema = z.object({
   id: idSchema,
   companyId: idSchema,
   msisdn: z.string(),
