@@ -1,6 +1,7 @@
 import { ApiError } from '@fdm/contract';
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
+import { groupedCaller } from './calls.ts';
 import { migrate } from './migrate.ts';
 import { isOutage } from './outage.ts';
 import type { Tables } from './tables.ts';
@@ -24,7 +25,7 @@ export interface Database {
    * Runs `work` under row-level security. A thrown error rolls it back. A returned `ApiError` is
    * thrown after the commit, for refusals that must leave a record.
    */
-  inCompany<T>(companyId: string, work: (db: Db) => Promise<T | ApiError>): Promise<T>;
+  inCompany<T>(companyId: string, work: (db: Db) => Promise<T | ApiError>, lane?: Lane): Promise<T>;
   /** Calls a function under row-level security in one round trip, with the company as its first argument. */
   call<T>(name: DatabaseFunction, companyId: string, ...values: unknown[]): Promise<T>;
   /** A connection of its own, not yet opened, for LISTEN. */
@@ -32,7 +33,18 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type DatabaseFunction = 'session_is_live' | 'routine_check_in' | 'nothing_to_pull' | 'store_fixes';
+/** Each lane has connections of its own, so that no backlog of check-ins or uploads stands before a command. */
+export type Lane = 'prompt' | 'routine' | 'uploads';
+
+const FUNCTION_LANES = {
+  session_is_live: 'prompt',
+  nothing_to_pull: 'prompt',
+  resume_session: 'routine',
+  routine_check_in: 'routine',
+  store_fixes: 'uploads',
+} as const satisfies Record<string, Lane>;
+
+export type DatabaseFunction = keyof typeof FUNCTION_LANES;
 
 // Together under the 10 s that clients wait, so that they hear 503 rather than nothing.
 const CONNECT_TIMEOUT_MS = 3000;
@@ -68,12 +80,6 @@ async function transact<T>(pool: pg.Pool, companyId: string, work: (db: Db) => P
   }
 }
 
-/** Sets the company for row-level security and calls the function, in one statement and so one transaction. */
-export function callSql(name: DatabaseFunction, [company, ...rest]: string[]): string {
-  return `SELECT ${name}(company::uuid, ${rest.join()}) AS result
-    FROM set_config('fdm.company_id', ${company}, true) company`;
-}
-
 /** Connects and migrates. The URL's user must own the database. */
 export async function openDatabase(url: string): Promise<Database> {
   const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
@@ -86,11 +92,16 @@ export async function openDatabase(url: string): Promise<Database> {
         SET idle_in_transaction_session_timeout = '30s'`),
   };
   const ownerPool = openPool({ ...connection, max: 5 });
-  const requests = openPool({ ...restricted, max: 10 });
-  // Fixes queue for connections of their own, so a backlog of them never stands before a command.
-  const uploads = openPool({ ...restricted, max: 5 });
+  const lanes = {
+    prompt: openPool({ ...restricted, max: 8 }),
+    routine: openPool({ ...restricted, max: 3 }),
+    uploads: openPool({ ...restricted, max: 4 }),
+  };
+  const callers = Object.fromEntries(
+    Object.entries(FUNCTION_LANES).map(([name, lane]) => [name, groupedCaller(lanes[lane], name)]),
+  ) as Record<DatabaseFunction, ReturnType<typeof groupedCaller>>;
   const close = async (): Promise<void> => {
-    await Promise.all([ownerPool, requests, uploads].map((pool) => pool.end()));
+    await Promise.all([ownerPool, ...Object.values(lanes)].map((pool) => pool.end()));
   };
 
   try {
@@ -103,20 +114,12 @@ export async function openDatabase(url: string): Promise<Database> {
   return {
     owner: kyselyOver(ownerPool),
     ownerPool,
-    async inCompany(companyId, work) {
-      const result = await transact(requests, companyId, work);
+    async inCompany(companyId, work, lane = 'prompt') {
+      const result = await transact(lanes[lane], companyId, work);
       if (result instanceof ApiError) throw result;
       return result;
     },
-    async call(name, companyId, ...values) {
-      const parameters = [companyId, ...values].map((_, index) => `$${index + 1}`);
-      const { rows } = await (name === 'store_fixes' ? uploads : requests).query({
-        name,
-        text: callSql(name, parameters),
-        values: [companyId, ...values],
-      });
-      return rows[0].result;
-    },
+    call: (name, ...values) => callers[name](values) as Promise<never>,
     newClient: () => new pg.Client({ ...connection, query_timeout: QUERY_TIMEOUT_MS }),
     close,
   };

@@ -1,8 +1,8 @@
 import {
-  DAY_MS,
   deviceState,
   fixIntervalS,
   isCompliant,
+  isInventoryWanted,
   type ActivationMode,
   type CheckInReply,
   type CheckInRequest,
@@ -33,7 +33,7 @@ interface Standing {
 
 type Outcome = Standing & Pick<StateFacts, 'retired' | 'eraseStatus'> & { released: boolean };
 
-/** The reported facts and their columns. Time and battery are left out: they differ at every check-in. */
+/** The reported facts and their columns. Time, battery and dropped fixes are left out: they change with no news. */
 const FACT_COLUMNS = Object.entries({
   adminActive: 'admin_active',
   locationGranted: 'location_granted',
@@ -51,10 +51,9 @@ const FACT_COLUMNS = Object.entries({
   release: 'release',
   pushToken: 'push_token',
   unlockedCommandId: 'unlocked_command_id',
-  droppedFixes: 'dropped_fixes',
 } satisfies Record<Fact, string>) as [Fact, string][];
 
-type Fact = Exclude<keyof CheckInRequest, 'batteryPct' | 'state' | 'takenAt'>;
+type Fact = Exclude<keyof CheckInRequest, 'batteryPct' | 'droppedFixes' | 'state' | 'takenAt'>;
 
 function locationOutcome({ locationPolicy, locationGranted }: DeviceRow): LocationOutcome {
   const outcome = locationPolicy ?? 'granted';
@@ -80,8 +79,8 @@ async function checkInFully(scope: DeviceScope, report: CheckInRequest): Promise
   // One retired as wiped is about to be held again, so its news counts.
   if (!isReleased(device) || isErasing(device)) {
     const facts = Object.fromEntries(FACT_COLUMNS.map(([fact]) => [fact, report[fact]]));
-    const batteryPct = report.batteryPct ?? undefined;
-    await applyFacts(scope, { ...facts, batteryPct, lastCheckInAt: now, attemptId: null });
+    const gauges = { batteryPct: report.batteryPct ?? undefined, droppedFixes: report.droppedFixes };
+    await applyFacts(scope, { ...facts, ...gauges, lastCheckInAt: now, attemptId: null });
     await noticePinUnlock(scope);
   }
   await noticeCall(scope);
@@ -105,10 +104,9 @@ async function checkInFully(scope: DeviceScope, report: CheckInRequest): Promise
 }
 
 function replyFor(outcome: Outcome, adminActive: boolean, now: Date): CheckInReply {
-  const { platformRelease, pendingCommands, released, retired, lost, inventoryAt } = outcome;
+  const { platformRelease, pendingCommands, released, lost } = outcome;
   const time = now.getTime();
   const facts = { ...outcome, adminActive, enrolledAt: time, lastCheckInAt: time };
-  const inventoryDue = outcome.inventoryRequested || inventoryAt === null || time - inventoryAt >= DAY_MS;
   return {
     state: deviceState(facts, time),
     compliant: isCompliant(facts, time),
@@ -116,7 +114,7 @@ function replyFor(outcome: Outcome, adminActive: boolean, now: Date): CheckInRep
     serverTime: now.toISOString(),
     fixIntervalS: fixIntervalS(lost),
     pendingCommands,
-    inventoryWanted: outcome.activationMode === 'fully_managed' && !retired && inventoryDue,
+    inventoryWanted: isInventoryWanted(outcome, time),
     released,
   };
 }
@@ -124,7 +122,7 @@ function replyFor(outcome: Outcome, adminActive: boolean, now: Date): CheckInRep
 /** What `routine_check_in` takes after the company and the device. */
 export function routineArguments(now: Date, report: CheckInRequest): unknown[] {
   const columns = Object.fromEntries(FACT_COLUMNS.map(([fact, column]) => [column, report[fact]]));
-  return [now, { ...columns, attempt_id: null }, report.batteryPct];
+  return [now, { ...columns, attempt_id: null }, report.batteryPct, report.droppedFixes];
 }
 
 /** Applied as it arrives, at the server's time. One that brings no news takes one round trip. */

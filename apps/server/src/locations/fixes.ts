@@ -22,14 +22,18 @@ function toFix(row: FixRow): Fix {
   return { ...row, takenAt: row.takenAt.toISOString(), receivedAt: row.receivedAt.toISOString() };
 }
 
+/** In UTC, times compare as text, and hold no offset or precision that PostgreSQL would refuse. */
+function inUtc(fix: FixUpload): FixUpload {
+  return /\.\d{3}Z$/.test(fix.takenAt) ? fix : { ...fix, takenAt: new Date(fix.takenAt).toISOString() };
+}
+
 function newest(fixes: FixUpload[]): FixUpload | undefined {
   return fixes.reduce((best, fix) => (best && best.takenAt >= fix.takenAt ? best : fix), fixes.at(0));
 }
 
 /** What `store_fixes` takes after the company and the device. */
 export function batchArguments(now: Date, batch: FixUpload[]): unknown[] {
-  // In UTC, times compare as text, and hold no offset or precision that PostgreSQL would refuse.
-  const fixes = batch.map((fix) => ({ ...fix, takenAt: new Date(fix.takenAt).toISOString() }));
+  const fixes = batch.map(inUtc);
   const best = newest(fixes.filter(isPositionFix));
   const columns = (['id', 'takenAt', 'lat', 'lng', 'accuracyM', 'source', 'mocked'] as const).map(
     // The schema lets no quote, comma or brace through, so the values need no escaping.

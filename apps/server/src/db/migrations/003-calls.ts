@@ -10,19 +10,40 @@ BEGIN
     SELECT FROM sessions WHERE company_id = company AND id = session AND NOT ended AND expires_at > moment);
 END $$;
 
+-- Whom a refresh token speaks for, or null. A person's session then lasts until idle_limit; a phone's never ends.
+CREATE FUNCTION resume_session(company uuid, hash bytea, moment timestamptz, idle_limit timestamptz)
+RETURNS jsonb LANGUAGE plpgsql AS $$
+DECLARE
+  session sessions;
+  holder_role text := 'device_user';
+BEGIN
+  SELECT * INTO session FROM sessions
+  WHERE company_id = company AND token_hash = hash AND NOT ended AND (expires_at IS NULL OR expires_at > moment);
+  IF NOT FOUND THEN
+    RETURN NULL;
+  ELSIF session.device_id IS NULL THEN
+    UPDATE sessions SET expires_at = idle_limit WHERE company_id = company AND id = session.id;
+    SELECT role INTO holder_role FROM users WHERE company_id = company AND id = session.user_id;
+  END IF;
+  RETURN jsonb_strip_nulls(jsonb_build_object('companyId', company, 'sessionId', session.id,
+    'userId', session.user_id, 'deviceId', session.device_id, 'role', holder_role));
+END $$;
+
 -- False when the mere fact that the phone called means something.
 CREATE FUNCTION is_routine(device devices) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
   SELECT device.retired_at IS NULL AND NOT device.relock_due
     AND coalesce(device.erase_state, 'failed') IN ('failed', 'expired')
 $$;
 
--- Takes a check-in that differs from the last only in time and battery. Null for any other.
-CREATE FUNCTION routine_check_in(company uuid, device uuid, moment timestamptz, facts jsonb, battery smallint)
-RETURNS jsonb LANGUAGE plpgsql AS $$
+-- Takes a check-in that differs from the last only in time, battery and dropped fixes. Null for any other.
+CREATE FUNCTION routine_check_in(
+  company uuid, device uuid, moment timestamptz, facts jsonb, battery smallint, dropped integer
+) RETURNS jsonb LANGUAGE plpgsql AS $$
 DECLARE
   outcome jsonb;
 BEGIN
-  UPDATE devices d SET last_check_in_at = moment, battery_pct = coalesce(battery, battery_pct)
+  UPDATE devices d SET last_check_in_at = moment, battery_pct = coalesce(battery, battery_pct),
+    dropped_fixes = coalesce(dropped, dropped_fixes)
   FROM (
     SELECT count(*) AS pending, min(review_at) AS review_at FROM commands
     WHERE company_id = company AND device_id = device AND review_at IS NOT NULL
