@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/test/**', 'e2e/**'];
-const UI = ['react', 'react-*', 'expo', 'expo-*'];
+const UI = ['react', 'react-*', 'expo', 'expo-*', '!expo-server-sdk'];
 
 /** Imports run one way: contract <- agent <- mobile and simulator; contract <- server. */
 function forbid(files, group, ignores = []) {
