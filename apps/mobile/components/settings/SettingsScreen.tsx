@@ -25,7 +25,7 @@ function Account(): ReactElement {
           icon={UserIcon}
           tone="quiet"
           title="Nobody is signed in"
-          detail="This phone is managed all the same."
+          detail="Signing in or out does not change how this phone is managed."
         />
         <Button kind="outline" label="Sign in" onPress={() => router.push('/sign-in')} />
       </Card>

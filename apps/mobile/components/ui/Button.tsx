@@ -54,7 +54,7 @@ export function Button({
       frame={className}
       className={clsx(
         'items-center rounded-xl',
-        stacked ? 'gap-1 px-1.5 py-2.5' : ['flex-row justify-center gap-2', iconOnly ? 'w-12' : 'px-3 py-2'],
+        stacked ? 'gap-1 px-1 py-2.5' : ['flex-row justify-center gap-2', iconOnly ? 'w-12' : 'px-3 py-2'],
         face,
       )}
     >

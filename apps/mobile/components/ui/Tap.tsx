@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, View, type PressableProps } from 'react-native';
+import { Platform, Pressable, View, type PressableProps, type Role } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
@@ -13,13 +13,13 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
 const SPRING = { damping: 18, stiffness: 380, mass: 0.6 };
 /** Less contrast darkens a light face and lightens a dark one. */
 const HOVER = 'web:hover:contrast-[.94]';
-const CHOICE_ROLES: unknown[] = ['checkbox', 'radio', 'tab'];
+/** The keys that react-native-web leaves unanswered, by role. */
+const MISSED_KEYS: Partial<Record<Role, string>> = { checkbox: ' ', radio: ' ', tab: ' ', link: 'Enter' };
 
-/** react-native-web answers the space bar on buttons only. */
-function spaceBar(onPress: () => void): object {
+function answerKey(key: string | undefined, onPress: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
+      if (event.key !== key) return;
       event.preventDefault();
       onPress();
     },
@@ -37,7 +37,7 @@ export function Tap({ frame, className, role = 'button', children, ...props }: P
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && CHOICE_ROLES.includes(role) && spaceBar(props.onPress))}
+      {...(Platform.OS === 'web' && !props.disabled && answerKey(MISSED_KEYS[role], props.onPress))}
       role={role}
       className={clsx('rounded-xl', frame)}
       onPressIn={() => pressed.set(withSpring(1, SPRING))}

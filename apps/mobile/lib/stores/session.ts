@@ -10,7 +10,9 @@ const KEYSTORE_TRIES = 3;
 
 const savedSchema = z.object({ user: userSchema, refreshToken: z.string() });
 
-interface Credentials extends z.infer<typeof savedSchema> {
+interface Credentials {
+  user: User;
+  refreshToken: string;
   accessToken?: string;
   renewal?: Promise<string>;
 }

@@ -11,7 +11,7 @@ import {
 import { describeCommand, describeErase, lastSeen, whySilent, type Statement } from './command-words';
 import { formatTime, sentences } from './format';
 
-/** The phone has the lock, and may have applied it without the report getting through. */
+/** The lock may hold: its report did not get through, or the phone cannot tell whether it has a PIN. */
 const UNCONFIRMED = 'Lock not confirmed';
 
 /** Whether it has an erase that has not failed or expired, and so takes no commands. */
@@ -44,7 +44,10 @@ function describeLock(device: FleetDevice, history: Command[], now: number): Sta
       : {
           tone: 'info',
           title: 'Locked',
-          body: 'The phone confirmed a lock, and has not reported an unlock since.',
+          body: sentences(
+            'The phone confirmed a lock, and has not reported an unlock since',
+            latest?.type === 'unlock' && !isFinished(latest.state) && 'An unlock is on its way to it',
+          ),
         };
   if (lock && !isFinished(lock.state)) {
     const explained = lock.state === 'queued' && device.erase?.status === 'waiting';
@@ -54,7 +57,9 @@ function describeLock(device: FleetDevice, history: Command[], now: number): Sta
   if (!device.lost) return null;
   if (lock && lock.state !== 'done') {
     const next = lock.state === 'expired' && 'While it is lost, it gets a new lock when it next calls.';
-    const title = lock.error === UNFINISHED_ERROR ? UNCONFIRMED : 'Not locked';
+    const mayHold =
+      lock.error === UNFINISHED_ERROR || (lock.result !== null && device.screenLockSet === null);
+    const title = mayHold ? UNCONFIRMED : 'Not locked';
     return { tone: 'danger', title, body: sentences(describeCommand(lock, device, now), next) };
   }
   if (device.pinUnlockedAt) return null;

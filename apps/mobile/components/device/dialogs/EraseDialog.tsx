@@ -1,4 +1,4 @@
-import { formatMsisdn, labelMatches, type Device } from '@fdm/contract';
+import { formatMsisdn, labelMatches, WORDING, type Device } from '@fdm/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Checkbox, Dialog, Fact, Field, Notice, Text } from '@/components/ui';
@@ -35,7 +35,7 @@ export function EraseDialog(asking: Asking): ReactElement {
       >
         <Notice
           tone="warning"
-          title="From Android 14, a device admin app cannot erase the phone"
+          title={WORDING.cannotErase}
           body="Only a work profile or a fully managed phone can be erased."
         />
         <Text>
