@@ -39,27 +39,11 @@ export async function startSession(
 /** Refresh tokens do not rotate, so a lost reply or two refreshes at once sign nobody out. */
 export async function resumeSession(database: Database, refreshToken: string, now: Date): Promise<Principal> {
   const companyId = companyOfRefreshToken(refreshToken);
-  if (!companyId) throw new ApiError('unauthorized');
-  return database.inCompany<Principal>(companyId, async (db) => {
-    const session = await db
-      .selectFrom('sessions as s')
-      .innerJoin('users as u', (join) =>
-        join.onRef('u.companyId', '=', 's.companyId').onRef('u.id', '=', 's.userId'),
-      )
-      .select(['s.id', 's.userId', 's.deviceId', 's.expiresAt', 'u.role'])
-      .where((eb) => eb.and({ 's.companyId': companyId, tokenHash: digest(refreshToken), ended: false }))
-      .executeTakeFirst();
-    if (!session || (session.expiresAt && session.expiresAt <= now)) throw new ApiError('unauthorized');
-
-    const { id, userId, deviceId, role } = session;
-    if (deviceId) return { companyId, sessionId: id, userId, deviceId, role: 'device_user' };
-    await db
-      .updateTable('sessions')
-      .set({ expiresAt: idleLimitFrom(now) })
-      .where((eb) => eb.and({ companyId, id }))
-      .execute();
-    return { companyId, sessionId: id, userId, role };
-  });
+  const values = [digest(refreshToken), now, idleLimitFrom(now)];
+  const principal =
+    companyId && (await database.call<Principal | null>('resume_session', companyId, ...values));
+  if (!principal) throw new ApiError('unauthorized');
+  return principal;
 }
 
 /** Leaves a phone's credential alone: whoever holds a stolen phone must not be able to cut it off. */

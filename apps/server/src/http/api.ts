@@ -10,7 +10,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { AccessTokens, Principal } from '../auth/tokens.ts';
-import type { Database, Scope } from '../db/database.ts';
+import type { Database, Lane, Scope } from '../db/database.ts';
 import type { Settings } from '../settings.ts';
 
 export interface Services {
@@ -27,7 +27,7 @@ export interface SignedIn {
   principal: Principal;
   now: Date;
   /** `Database.inCompany`, for the caller's company and on their behalf. */
-  transact<T>(work: (scope: Scope) => Promise<T | ApiError>): Promise<T>;
+  transact<T>(work: (scope: Scope) => Promise<T | ApiError>, lane?: Lane): Promise<T>;
 }
 
 type Call<R extends Route> = {
@@ -55,7 +55,8 @@ export function signedIn({ database, now: clock }: Services, principal: Principa
   return {
     principal,
     now,
-    transact: (work) => database.inCompany(companyId, (db) => work({ db, companyId, actorId, now })),
+    transact: (work, lane) =>
+      database.inCompany(companyId, (db) => work({ db, companyId, actorId, now }), lane),
   };
 }
 

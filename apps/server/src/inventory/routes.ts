@@ -36,7 +36,7 @@ export function inventoryRoutes(api: Api, uploadGate: onRequestHookHandler): voi
           .onConflict((conflict) => conflict.columns(['companyId', 'deviceId']).doUpdateSet(snapshot))
           .execute();
         return updateDevice(opened, { inventoryAt: now, inventoryRequestedAt: null });
-      }),
+      }, 'uploads'),
     { bodyLimit: SNAPSHOT_LIMIT_BYTES, onRequest: uploadGate },
   );
 
