@@ -42,3 +42,17 @@ test('the simulated phone says so, and its settings refuse what policy holds', a
   await handset.control('Open the console');
   await expect((await opening).getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 });
+
+test('a day passes on the simulated phone while the manager watches, still signed in', async ({
+  handset,
+  desk,
+  company,
+}) => {
+  await handset.enrol(await company.addLine('Robin Hale'), 'Fully managed');
+  await desk.signIn(company);
+  await desk.row('Robin Hale').click();
+  await handset.passTime('1 day');
+  await desk.page.reload();
+  await expect(desk.location).toContainText(/9[5-7] fixes/);
+  await expect(desk.state('Active')).toBeVisible();
+});

@@ -51,6 +51,7 @@ function EnrolForm(): ReactElement {
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('code')}
       />
       <FormField

@@ -65,7 +65,7 @@ export function Alerts({ enrolment }: { enrolment: EnrolmentStatus }): ReactElem
         />
       )}
       {standing === 'managed' && <LocationBanner />}
-      {updateNeeded && (
+      {standing === 'managed' && updateNeeded && (
         <Notice
           icon={DownloadSimpleIcon}
           title="Update the app"
