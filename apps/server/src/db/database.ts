@@ -33,14 +33,15 @@ export interface Database {
   close(): Promise<void>;
 }
 
-/** Each lane has connections of its own, so that no backlog of check-ins or uploads stands before a command. */
-export type Lane = 'prompt' | 'routine' | 'uploads';
+/** Each lane has connections of its own, so that no backlog of phones' news or uploads stands before a command. */
+export type Lane = 'prompt' | 'news' | 'uploads';
 
+// Grouped, even a whole fleet's small calls make a short queue.
 const FUNCTION_LANES = {
   session_is_live: 'prompt',
+  resume_session: 'prompt',
+  routine_check_in: 'prompt',
   nothing_to_pull: 'prompt',
-  resume_session: 'routine',
-  routine_check_in: 'routine',
   store_fixes: 'uploads',
 } as const satisfies Record<string, Lane>;
 
@@ -94,7 +95,7 @@ export async function openDatabase(url: string): Promise<Database> {
   const ownerPool = openPool({ ...connection, max: 5 });
   const lanes = {
     prompt: openPool({ ...restricted, max: 8 }),
-    routine: openPool({ ...restricted, max: 3 }),
+    news: openPool({ ...restricted, max: 5 }),
     uploads: openPool({ ...restricted, max: 4 }),
   };
   const callers = Object.fromEntries(

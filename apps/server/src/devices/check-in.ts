@@ -141,6 +141,6 @@ export async function checkIn(
   );
   const outcome = routine
     ? { ...routine, retired: false, released: false, eraseStatus: null }
-    : await transact(async (scope) => checkInFully(await openDevice(scope, deviceId), report), 'routine');
+    : await transact(async (scope) => checkInFully(await openDevice(scope, deviceId), report), 'news');
   return replyFor(outcome, report.adminActive, now);
 }

@@ -134,17 +134,18 @@ describe('uploads', () => {
     return upload;
   }
 
-  test('are shed with Retry-After when too many are in hand, while commands go on', async () => {
+  test('are shed with Retry-After when too many are in hand, while commands and fresh fixes go on', async () => {
     const add = () => suite.company.addPhone();
     const [phone, first, ...others] = await Promise.all([add(), add(), add(), add(), add()]);
+    const backlog = Array.from({ length: 100 }, () => phone.fix());
     const stalled = [await stall(first)];
-    expect((await phone.upload(phone.fix())).accepted).toBe(1);
+    expect((await phone.upload(...backlog)).accepted).toBe(100);
 
     for (const other of others) stalled.push(await stall(other));
-    const fix = phone.fix();
-    const shed = await refusal(phone.upload(fix));
+    const shed = await refusal(phone.upload(...backlog));
     expect(shed.status).toBe(503);
     expect(shed.retryAfterS).toBeGreaterThan(0);
+    expect((await phone.upload(phone.fix())).accepted).toBe(1);
     const lock = await phone.send('lock');
     expect((await phone.checkIn()).pendingCommands).toBe(1);
     expect(await phone.pull()).toMatchObject([{ id: lock.id }]);
@@ -152,6 +153,6 @@ describe('uploads', () => {
 
     for (const upload of stalled) upload.destroy();
     await eventually(async () => expect(await outcome(first.upload())).toBe('ok'));
-    expect((await phone.upload(fix)).accepted).toBe(1);
+    expect((await phone.upload(...backlog)).accepted).toBe(100);
   });
 });
