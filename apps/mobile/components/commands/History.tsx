@@ -29,7 +29,9 @@ export function History({
       )}
       {first && items.length === 0 && (
         <Text variant="small" tone="quiet">
-          No commands yet. Each one that you send is tracked here until it ends.
+          {device.retiredAt
+            ? 'No command was sent to this phone.'
+            : 'No commands yet. Each one that you send is tracked here until it ends.'}
         </Text>
       )}
       {items.map((command, index) => {

@@ -15,7 +15,7 @@ import { DeviceInfo, ProtectionCard } from './Facts';
 import { AppRow, useInstalledApps } from './InstalledApps';
 import { LocationCard } from './LocationCard';
 
-const SIDE_COLUMN = 'w-[440px]';
+const SIDE_COLUMN = 'w-[460px]';
 const TABS = [
   { value: 'overview', label: 'Overview' },
   { value: 'apps', label: 'Installed apps' },

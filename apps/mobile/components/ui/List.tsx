@@ -68,6 +68,9 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         renderItem={renderItem}
         windowSize={7}
+        // Small batches keep each task short enough for scrolling and typing to get a turn.
+        maxToRenderPerBatch={5}
+        updateCellsBatchingPeriod={16}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         removeClippedSubviews={false}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NoAnswerError } from '@/lib/api/errors';
 import { useNow } from '@/lib/hooks/use-now';
 import { useOffline } from '@/lib/hooks/use-offline';
 import { useConnection } from '@/lib/stores/connection';
@@ -16,6 +17,7 @@ export function OfflineBanner({
   const { offline, skewMs } = useConnection();
   const now = useNow();
   if (!useOffline(query)) return null;
+  const silent = offline || query.error instanceof NoAnswerError;
   const saved = query.dataUpdatedAt
     ? ` Showing data from ${formatTime(query.dataUpdatedAt + skewMs, now)}.`
     : '';
@@ -27,8 +29,8 @@ export function OfflineBanner({
     >
       <Glyph icon={CloudSlashIcon} tone="warning" weight="bold" />
       <Text variant="label" tone="warning" className="shrink">
-        {offline ? 'Offline.' : 'The server reports a fault.'}
-        {saved} Actions are off until {offline ? 'the server answers' : 'it recovers'}.
+        {silent ? 'Offline.' : 'The server reports a fault.'}
+        {saved} Actions are off until {silent ? 'the server answers' : 'it recovers'}.
       </Text>
     </View>
   );
