@@ -74,6 +74,8 @@ interface Devices extends CompanyRecord {
   msisdn: string;
   ownerLabel: string;
   labelKey: GeneratedAlways<string>;
+  standing: GeneratedAlways<string>;
+  impaired: GeneratedAlways<boolean | null>;
   enrolledAt: Generated<Date>;
   /** Lets a repeated enrolment find this device, until its first check-in. */
   attemptId: string | null;

@@ -16,7 +16,9 @@ export async function findDevice({ db, companyId }: Scope, id: string, lock = fa
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-export type DeviceChanges = Partial<Omit<DeviceRow, 'companyId' | 'id' | 'labelKey'>>;
+export type DeviceChanges = Partial<
+  Omit<DeviceRow, 'companyId' | 'id' | 'labelKey' | 'standing' | 'impaired'>
+>;
 
 /** Writes the row and keeps `device` in step with it. An undefined value changes nothing. */
 export async function updateDevice(

@@ -49,6 +49,25 @@ CREATE TABLE devices (
   user_id uuid NOT NULL,
   enrolled_at timestamptz(3) NOT NULL DEFAULT now(),
   last_check_in_at timestamptz(3),
+  -- The state as a letter, and whether it needs attention, unless it has gone silent: see devices/standing.ts.
+  -- Stored, and early in the row, because the fleet's counts read them for every phone.
+  standing text COLLATE "C" NOT NULL GENERATED ALWAYS AS (CASE
+    WHEN held THEN 'h'
+    WHEN retired_at IS NOT NULL THEN 'r'
+    WHEN erase_state = 'done' THEN 'w'
+    WHEN erase_state IN ('queued', 'delivered', 'executing') THEN 'e'
+    WHEN lost_at IS NOT NULL THEN 'l'
+    WHEN lock_command_id IS NOT NULL THEN 'k'
+    WHEN last_check_in_at IS NULL THEN 'p'
+    WHEN admin_active THEN 'a'
+    ELSE 'n' END) STORED,
+  -- Null for a phone that is past needing attention, silent or not.
+  impaired boolean GENERATED ALWAYS AS (CASE
+    WHEN (retired_at IS NULL OR held) AND erase_state IS DISTINCT FROM 'done' THEN (
+      held OR NOT admin_active OR NOT location_granted OR NOT location_enabled OR NOT location_precise
+      OR NOT screen_lock_set OR erase_scope = 'none' OR location_policy = 'while_in_use'
+      OR erase_state IN ('failed', 'expired') OR last_check_in_at - coalesce(position_at, enrolled_at) >= '2 hours'
+    ) IS TRUE END) STORED,
   last_fix_at timestamptz(3),
   position_at timestamptz(3),
   lost_at timestamptz(3),
