@@ -53,7 +53,6 @@ export { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 export { BriefcaseIcon } from 'phosphor-react-native/src/icons/Briefcase';
 export { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 export { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
-export { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 export { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 export { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 export { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
