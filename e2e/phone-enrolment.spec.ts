@@ -101,6 +101,7 @@ test('Status offers to mend what was skipped', async ({ handset, company }) => {
   await handset.tap('Open Settings');
   await handset.answer('While using the app');
   await expect(handset.text(/allowed only while this app is open/)).toBeVisible();
+  await expect(handset.app.getByRole('region', { name: 'What is collected' })).toContainText('Only while');
   await handset.tap('Open Settings');
   await handset.answer('Allow all the time');
   await expect(handset.text(BANNER)).toBeHidden();

@@ -29,17 +29,28 @@ export function Messages({
   );
 }
 
+/** Where the user's choice makes the usual summary of location untrue. */
+const LOCATION_LIMITS: Partial<Record<PhoneStatus['location'], string>> = {
+  denied: 'Not while location is off',
+  switched_off: 'Not while location is off',
+  while_in_use: 'Only while this app is open',
+};
+
 export function Collected({ phone: { mode, location } }: { phone: PhoneStatus }): ReactElement {
-  const noLocation = location === 'denied' || location === 'switched_off';
   return (
     <Card title="What is collected" icon={EyeIcon}>
-      {DATA_TYPES.filter((type) => isCollected(type, mode)).map(({ name, icon, summary }) =>
-        name === 'Location' && noLocation ? (
-          <Item key={name} icon={icon} tone="quiet" title={name} detail="Not while location is off" />
-        ) : (
-          <Item key={name} icon={icon} title={name} detail={summary} />
-        ),
-      )}
+      {DATA_TYPES.filter((type) => isCollected(type, mode)).map(({ name, icon, summary }) => {
+        const limit = name === 'Location' ? LOCATION_LIMITS[location] : undefined;
+        return (
+          <Item
+            key={name}
+            icon={icon}
+            tone={limit ? 'quiet' : 'brand'}
+            title={name}
+            detail={limit ?? summary}
+          />
+        );
+      })}
       <Button kind="outline" label="Privacy details" onPress={() => router.navigate('/privacy')} />
     </Card>
   );
