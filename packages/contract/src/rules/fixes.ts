@@ -14,11 +14,12 @@ function faultOf(fix: FixUpload, now: number): string | null {
 export function sortOutFixes(
   batch: readonly unknown[],
   now: number,
+  schema = fixUploadSchema,
 ): { good: FixUpload[]; rejected: FixesReply['rejected'] } {
   const good: FixUpload[] = [];
   const rejected: FixesReply['rejected'] = [];
   batch.forEach((item, index) => {
-    const { data, error } = fixUploadSchema.safeParse(item);
+    const { data, error } = schema.safeParse(item);
     const reason = data
       ? faultOf(data, now)
       : error.issues.map((issue) => `${issue.path.join('.') || 'fix'}: ${issue.message}`).join('; ');
