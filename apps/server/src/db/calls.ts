@@ -15,7 +15,7 @@ const MAX_GROUP_CALLS = 32;
 /** A call this large is work enough for a commit of its own. */
 const MAX_GROUP_BYTES = 16 * 1024;
 /** A group holds its members' rows, so it does not wait long for another's. */
-const GIVE_WAY = `set_config('lock_timeout', '50ms', true)`;
+const GIVING_WAY = `FROM set_config('lock_timeout', '50ms', true)`;
 const LOCK_TIMED_OUT = '55P03';
 
 /** One call, which first sets its company for row-level security. */
@@ -24,44 +24,44 @@ export function callSql(name: string, [company, ...rest]: string[]): string {
 }
 
 /** A prepared statement with one column for each call. PostgreSQL works through them from left to right. */
-function statementFor(name: string, calls: Values[]): pg.QueryArrayConfig {
+function statementFor(name: string, calls: Values[], from = ''): pg.QueryArrayConfig {
   let parameter = 0;
-  const columns = calls.map((values) =>
-    callSql(
-      name,
-      values.map(() => `$${++parameter}`),
-    ),
-  );
+  const placeholder = (): string => `$${++parameter}`;
+  const columns = calls.map((values) => callSql(name, values.map(placeholder)));
   return {
-    name: `${name} ${calls.length}`,
-    text: `SELECT ${columns.join()} ${calls.length > 1 ? `FROM ${GIVE_WAY}` : ''}`,
+    name: `${name} ${calls.length}${from && ' grouped'}`,
+    text: `SELECT ${columns.join()} ${from}`,
     values: calls.flat(),
     rowMode: 'array',
   };
 }
 
 /**
- * Makes a caller of one database function. Calls that come together, or while they wait for a connection, share a
- * round trip and a commit. None is answered before that commit, and none fails because of another.
+ * Makes a caller of one database function. Calls that come together, or while they wait for a connection of `pool`,
+ * share a round trip and a commit. None is answered before that commit. If one of them fails or must wait for a
+ * row, each is made again by itself, on `slowPool`, where waiting holds up no group.
  */
-export function groupedCaller(pool: pg.Pool, name: string): (values: Values) => Promise<unknown> {
+export function groupedCaller(
+  name: string,
+  pool: pg.Pool,
+  slowPool: pg.Pool,
+): (values: Values) => Promise<unknown> {
   let open: Group | undefined;
 
-  /** Null if it was rolled back, perhaps for the sake of one call alone. */
+  /** Null if it was rolled back. */
   async function send(calls: Values[]): Promise<unknown[] | null> {
     const client = await endOfTurn()
       .then(() => pool.connect())
-      .finally(() => open?.calls === calls && (open = undefined));
+      .finally(() => {
+        if (open?.calls === calls) open = undefined;
+      });
     let broken = false;
     try {
-      const { rows } = await client.query(statementFor(name, calls));
-      return rows[0] ?? null;
+      return (await client.query(statementFor(name, calls, GIVING_WAY))).rows[0] ?? null;
     } catch (error) {
-      const refused =
-        error instanceof pg.DatabaseError && (error.code === LOCK_TIMED_OUT || !isOutage(error));
-      broken = !refused;
-      if (refused && calls.length > 1) return null;
-      throw error;
+      broken = !(error instanceof pg.DatabaseError && (error.code === LOCK_TIMED_OUT || !isOutage(error)));
+      if (broken) throw error;
+      return null;
     } finally {
       client.release(broken);
     }
@@ -79,6 +79,6 @@ export function groupedCaller(pool: pg.Pool, name: string): (values: Values) => 
     open.bytes += bytes;
     const place = open.calls.push(values) - 1;
     const results = await open.results;
-    return results ? results[place] : (await send([values]))?.[0];
+    return results ? results[place] : (await slowPool.query(statementFor(name, [values]))).rows[0]?.[0];
   };
 }

@@ -33,15 +33,23 @@ export interface Database {
   close(): Promise<void>;
 }
 
-/** Each lane has connections of its own, so that no backlog of phones' news or uploads stands before a command. */
-export type Lane = 'prompt' | 'news' | 'uploads';
+/** Each lane has connections of its own, so that no backlog of check-ins or uploads stands before a command. */
+const LANE_CONNECTIONS = {
+  prompt: 6,
+  // Few, because they set how many phones are answered in one turn of the event loop, and so how long a turn lasts.
+  routine: 2,
+  uploads: 4,
+  // Check-ins that bring news, and calls that have to wait for a row.
+  slow: 4,
+};
 
-// Grouped, even a whole fleet's small calls make a short queue.
+export type Lane = keyof typeof LANE_CONNECTIONS;
+
 const FUNCTION_LANES = {
   session_is_live: 'prompt',
-  resume_session: 'prompt',
-  routine_check_in: 'prompt',
   nothing_to_pull: 'prompt',
+  resume_session: 'routine',
+  routine_check_in: 'routine',
   store_fixes: 'uploads',
 } as const satisfies Record<string, Lane>;
 
@@ -53,6 +61,14 @@ const QUERY_TIMEOUT_MS = 6000;
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 const ignore = (): void => undefined;
+
+function mapValues<Key extends string, From, To>(
+  record: Record<Key, From>,
+  change: (value: From, key: string) => To,
+): Record<Key, To> {
+  const entries = Object.entries<From>(record).map(([key, value]) => [key, change(value, key)]);
+  return Object.fromEntries(entries);
+}
 
 function kyselyOver(pool: PostgresPool): Db {
   return new Kysely({ dialect: new PostgresDialect({ pool }), plugins });
@@ -93,14 +109,8 @@ export async function openDatabase(url: string): Promise<Database> {
         SET idle_in_transaction_session_timeout = '30s'`),
   };
   const ownerPool = openPool({ ...connection, max: 5 });
-  const lanes = {
-    prompt: openPool({ ...restricted, max: 8 }),
-    news: openPool({ ...restricted, max: 5 }),
-    uploads: openPool({ ...restricted, max: 4 }),
-  };
-  const callers = Object.fromEntries(
-    Object.entries(FUNCTION_LANES).map(([name, lane]) => [name, groupedCaller(lanes[lane], name)]),
-  ) as Record<DatabaseFunction, ReturnType<typeof groupedCaller>>;
+  const lanes = mapValues(LANE_CONNECTIONS, (max) => openPool({ ...restricted, max }));
+  const callers = mapValues(FUNCTION_LANES, (lane, name) => groupedCaller(name, lanes[lane], lanes.slow));
   const close = async (): Promise<void> => {
     await Promise.all([ownerPool, ...Object.values(lanes)].map((pool) => pool.end()));
   };

@@ -141,6 +141,6 @@ export async function checkIn(
   );
   const outcome = routine
     ? { ...routine, retired: false, released: false, eraseStatus: null }
-    : await transact(async (scope) => checkInFully(await openDevice(scope, deviceId), report), 'news');
+    : await transact(async (scope) => checkInFully(await openDevice(scope, deviceId), report), 'slow');
   return replyFor(outcome, report.adminActive, now);
 }

@@ -24,6 +24,7 @@ const ownerOf = (counter: number) => companies[counter % 2];
 
 let database: Database;
 let pool: pg.Pool;
+let slowPool: pg.Pool;
 let call: (values: unknown[]) => Promise<unknown>;
 
 function bump(counter: number, { company = ownerOf(counter), note = '' } = {}) {
@@ -43,11 +44,13 @@ beforeAll(async () => {
     counters.map(ownerOf),
     counters,
   ]);
-  pool = new pg.Pool({ connectionString, max: 2, options: '-c role=pg_database_owner' });
-  call = groupedCaller(pool, 'bump');
+  const restricted = { connectionString, options: '-c role=pg_database_owner' };
+  pool = new pg.Pool({ ...restricted, max: 1 });
+  slowPool = new pg.Pool(restricted);
+  call = groupedCaller('bump', pool, slowPool);
 });
 beforeEach(() => database.ownerPool.query('UPDATE counters SET bumps = 0'));
-afterAll(() => Promise.all([pool.end(), database.close()]));
+afterAll(() => Promise.all([pool.end(), slowPool.end(), database.close()]));
 
 test('calls made together share commits, and each gets its own answer once it is stored', async () => {
   const answers = await Promise.all(counters.map((counter) => bump(counter)));
@@ -80,7 +83,8 @@ test('a row that someone holds delays only the call that needs it', async () => 
   await holder.query('BEGIN; SELECT FROM counters WHERE id = 1 FOR UPDATE');
   const [before, held, after] = [bump(0), bump(1), bump(2)];
   await Promise.all([before, after]);
-  expect((await bumps()).slice(0, 3)).toEqual([1, 0, 1]);
+  await bump(3);
+  expect((await bumps()).slice(0, 4)).toEqual([1, 0, 1, 1]);
 
   await holder.query('COMMIT').finally(() => holder.release());
   await held;
@@ -94,7 +98,7 @@ test('a large call has a commit to itself', async () => {
 
 test('with no database, every call fails and later ones try afresh', async () => {
   const nowhere = new pg.Pool({ host: `/${randomUUID()}` });
-  const callNowhere = groupedCaller(nowhere, 'bump');
+  const callNowhere = groupedCaller('bump', nowhere, nowhere);
   const failureOf = () => callNowhere([]).catch((error: unknown) => error);
   const [first, second] = await Promise.all([failureOf(), failureOf()]);
   expect([first, second]).toMatchObject([{ code: 'ENOENT' }, { code: 'ENOENT' }]);
