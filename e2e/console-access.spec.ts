@@ -148,7 +148,7 @@ test.describe('in Kathmandu, in German, on a computer whose clock is wrong', () 
     await desk.open(phone.id);
     const clock = there.toISOString().slice(11, 16);
     await expect(desk.location).toContainText(
-      new RegExp(`Fix taken ${there.getUTCDate()}\\. .*${clock} \\(30 h ago\\)`),
+      new RegExp(`Fix taken ${clock} on ${there.getUTCDate()}\\. .* \\(30 h ago\\)`),
     );
     await expect(desk.location).toContainText(/Stale.*53\.48000, -2\.24000/);
   });

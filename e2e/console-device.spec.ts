@@ -32,6 +32,30 @@ test('history and Command detail follow a command by themselves', async ({
   expect(await records('commands')).toHaveLength(1);
 });
 
+test('the second tap of a double tap does not confirm the dialog that the first opened', async ({
+  page,
+  desk,
+  company,
+  addPuppet,
+  records,
+}) => {
+  const { id } = await addPuppet('Amara Okafor');
+  await page.clock.install();
+  await desk.signIn(company);
+  await desk.open(id);
+
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await desk.button('Retire').click();
+  await desk.dialog.getByRole('button', { name: 'Retire' }).click({ force: true });
+  await page.clock.resume();
+  await desk.button('Cancel').click();
+  expect(await records('devices')).toMatchObject([{ retiredAt: null }]);
+
+  await desk.retire();
+  await expect(desk.state('Retired')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Protection' })).toBeHidden();
+});
+
 test('a message is checked, survives a closed dialog, and is sent once though its reply is lost', async ({
   page,
   desk,
@@ -68,6 +92,24 @@ test('a message is checked, survives a closed dialog, and is sent once though it
   await expect(desk.dialog).toBeHidden();
   expect(posts).toBe(2);
   expect(await records('commands')).toMatchObject([{ payload: { message: '🙂'.repeat(200) } }]);
+});
+
+test('Status never goes on saying Locked once the PIN has cleared a lock', async ({
+  desk,
+  company,
+  addPuppet,
+}) => {
+  const phone = await addPuppet('Amara Okafor');
+  await desk.signIn(company);
+  await desk.open(phone.id);
+  await desk.lock('Call us');
+  const lock = await phone.collect('lock');
+  await phone.report(lock, { state: 'done', result: { heldBy: 'pin' } });
+  await expect(desk.status).toContainText('Locked, and held by its PIN');
+
+  await phone.checkIn({ unlockedCommandId: lock });
+  await expect(desk.status).toContainText('Unlocked on the phone');
+  await expect(desk.status).not.toContainText('Locked');
 });
 
 test('lost, locked, unlocked by PIN, locked again and found', async ({ page, desk, company, addPuppet }) => {

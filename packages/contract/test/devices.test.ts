@@ -77,6 +77,11 @@ describe('protection', () => {
     expect(needsAttention(facts, protection)).toBe(false);
   });
 
+  test('does not ask for device admin where even that would not allow an erase', () => {
+    const { erase } = protectionOf({ ...HEALTHY, adminActive: false, eraseScope: 'none' }, NOW);
+    expect(erase.reason).toMatch(/Android 14/);
+  });
+
   test('never promises what the facts rule out, and always says why not', () => {
     const maybe = fc.option(fc.boolean());
     const changes = fc.record(

@@ -73,7 +73,11 @@ export function Controls({
   const standing = describeStanding(device, history, now);
   const unlocked = describePinUnlock(device, now);
   const { sent } = sender;
-  const progress = sent && !erasing && sent.type !== 'erase' && describeCommand(sent, device, now);
+  // A done lock or unlock may since have been undone, so only the phone's standing speaks for it.
+  const outdated =
+    sent?.state === 'done' && (sent.type === 'lock' || (sent.type === 'unlock' && device.locked));
+  const progress =
+    sent && !erasing && !outdated && sent.type !== 'erase' && describeCommand(sent, device, now);
   const Asked = question && DIALOGS[question];
 
   return (

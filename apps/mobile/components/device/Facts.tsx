@@ -5,6 +5,7 @@ import { SCOPE_LABELS } from '@/lib/constants/commands';
 import { LOCATION_LABELS, MODE_LABELS } from '@/lib/constants/devices';
 import { useNow } from '@/lib/hooks/use-now';
 import { CrosshairIcon, InfoIcon, LockIcon, ShieldCheckIcon, TrashIcon, type Icon } from '@/lib/theme/icons';
+import { adviceFor, isErasing, isGone, judgeAbility } from '@/lib/utils/device-words';
 import { formatDateTime, formatNumber, formatTimeAndAge } from '@/lib/utils/format';
 
 const UNKNOWN = 'Not reported';
@@ -30,21 +31,19 @@ const CONTROL_LABELS: Record<PolicyControl, string> = {
 function AbilityRow({
   icon,
   title,
-  ability: { ok, reason, advice },
+  device,
+  ability,
 }: {
   icon: Icon;
   title: string;
+  device: Device;
   ability: Ability;
 }): ReactElement {
-  const tone = ok ? 'good' : 'warning';
+  const { tone, label } = judgeAbility(device, ability, useNow());
+  const advice = adviceFor(device, ability);
   return (
-    <Item
-      icon={icon}
-      tone={tone}
-      title={title}
-      aside={<Pill tone={tone} label={ok ? 'Would work' : 'Would not work'} />}
-    >
-      {reason && <Text variant="small">{reason}</Text>}
+    <Item icon={icon} tone={tone} title={title} aside={<Pill tone={tone} label={label} />}>
+      {ability.reason && <Text variant="small">{ability.reason}</Text>}
       {advice && (
         <Text variant="small" tone="quiet">
           {advice}
@@ -54,8 +53,10 @@ function AbilityRow({
   );
 }
 
-export function ProtectionCard({ device: { protection } }: { device: Device }): ReactElement {
-  const { locate, lock, erase } = protection;
+export function ProtectionCard({ device }: { device: Device }): ReactElement | null {
+  // It takes no commands, and Status says why.
+  if (isErasing(device) || isGone(device)) return null;
+  const { locate, lock, erase } = device.protection;
   const oneCause = !locate.ok && locate.reason === lock.reason && lock.reason === erase.reason;
   return (
     <Card title="Protection" icon={ShieldCheckIcon}>
@@ -63,12 +64,12 @@ export function ProtectionCard({ device: { protection } }: { device: Device }): 
         Could this phone be found, locked and erased today, going by its last report?
       </Text>
       {oneCause ? (
-        <AbilityRow icon={ShieldCheckIcon} title="Find, lock and erase" ability={locate} />
+        <AbilityRow icon={ShieldCheckIcon} title="Find, lock and erase" device={device} ability={locate} />
       ) : (
         <>
-          <AbilityRow icon={CrosshairIcon} title="Find" ability={locate} />
-          <AbilityRow icon={LockIcon} title="Lock" ability={lock} />
-          <AbilityRow icon={TrashIcon} title="Erase" ability={erase} />
+          <AbilityRow icon={CrosshairIcon} title="Find" device={device} ability={locate} />
+          <AbilityRow icon={LockIcon} title="Lock" device={device} ability={lock} />
+          <AbilityRow icon={TrashIcon} title="Erase" device={device} ability={erase} />
         </>
       )}
     </Card>

@@ -28,6 +28,7 @@ const NO_POINTS: Trail['points'] = [];
 function describeTrail({ points, startedAt, vague, mocked }: Trail, now: number): string {
   return sentences(
     `${formatCount(points.length, 'fix', 'fixes')} in this period`,
+    points.length + vague + mocked === 0 && 'Choose a longer one to see earlier fixes',
     startedAt && `The first is from ${formatDateTime(startedAt, now)}`,
     vague > 0 && `${formatNumber(vague)} more left out as too vague`,
     mocked > 0 && `${formatNumber(mocked)} more left out as faked`,

@@ -36,18 +36,26 @@ const LOCATION_LIMITS: Partial<Record<PhoneStatus['location'], string>> = {
   while_in_use: 'Only while this app is open',
 };
 
-export function Collected({ phone: { mode, location } }: { phone: PhoneStatus }): ReactElement {
+export function Collected({
+  phone: { mode, location },
+  lost,
+}: {
+  phone: PhoneStatus;
+  lost: boolean;
+}): ReactElement {
   return (
     <Card title="What is collected" icon={EyeIcon}>
       {DATA_TYPES.filter((type) => isCollected(type, mode)).map(({ name, icon, summary }) => {
         const limit = name === 'Location' ? LOCATION_LIMITS[location] : undefined;
+        const usual =
+          name === 'Location' && lost ? 'About every 2 minutes, while it is marked lost' : summary;
         return (
           <Item
             key={name}
             icon={icon}
             tone={limit ? 'quiet' : 'brand'}
             title={name}
-            detail={limit ?? summary}
+            detail={limit ?? usual}
           />
         );
       })}

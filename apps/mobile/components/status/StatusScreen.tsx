@@ -83,7 +83,7 @@ export function StatusScreen(): ReactElement | null {
       )}
       {managed && (
         <Rise order={2}>
-          <Collected phone={phone} />
+          <Collected phone={phone} lost={enrolment.state === 'lost'} />
           <Policy phone={phone} />
         </Rise>
       )}

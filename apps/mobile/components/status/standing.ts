@@ -42,8 +42,7 @@ export function verdictOf(enrolment: EnrolmentStatus, status: AgentStatus): Verd
         label: 'Retired while missing',
         icon: LockIcon,
         tone: 'danger',
-        detail:
-          'This phone keeps its lock and restrictions, and can still be erased, until the fleet manager marks it found. If you have it, tell them.',
+        detail: `This phone keeps its lock and restrictions${status.phone.eraseScope === 'none' ? '' : ', and can still be erased,'} until the fleet manager marks it found. If you have it, tell them.`,
       };
     case 'no_credential':
       return {

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from '@/lib/theme/icons';
@@ -7,6 +8,9 @@ import { IconTile } from './Glyph';
 import { Rise } from './Rise';
 import { Text } from './Text';
 import { Themed } from './Themed';
+
+/** A dialog's buttons can appear under the finger that opened it, and must not take its second tap. */
+export const DOUBLE_TAP_MS = 500;
 
 interface Props {
   title: string;
@@ -23,6 +27,11 @@ interface Props {
 /** Open for as long as it is rendered. */
 export function Dialog({ title, subtitle, icon, tone, onClose, actions, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Modal
       transparent
@@ -59,7 +68,9 @@ export function Dialog({ title, subtitle, icon, tone, onClose, actions, children
                     </View>
                   </View>
                   {children}
-                  <View className="flex-row flex-wrap gap-2">{actions}</View>
+                  <View className={clsx('flex-row flex-wrap gap-2', !settled && 'pointer-events-none')}>
+                    {actions}
+                  </View>
                 </View>
               </View>
             </Rise>

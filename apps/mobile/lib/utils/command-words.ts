@@ -123,6 +123,15 @@ export const ERASE_PILLS: Record<EraseSummary['status'], string> = {
   expired: 'Erase expired',
 };
 
+/** Whether an erase would work, once the phone has collected it. */
+export function isErasable({ adminActive, eraseScope }: FleetDevice): boolean {
+  return adminActive && eraseScope !== 'none';
+}
+
+function afterMissedErase(device: FleetDevice): string {
+  return isErasable(device) ? 'You can send the erase again' : 'Another erase would fail too';
+}
+
 export function describeErase(erase: EraseSummary, device: FleetDevice, now: number): Statement {
   const title = ERASE_PILLS[erase.status];
   const at = formatTime(erase.at, now);
@@ -160,14 +169,18 @@ export function describeErase(erase: EraseSummary, device: FleetDevice, now: num
         title,
         body: sentences(
           erase.error ?? NO_REASON,
-          'Assume that its data is still there. You can send the erase again.',
+          'Assume that its data is still there',
+          afterMissedErase(device),
         ),
       };
     case 'expired':
       return {
         tone: 'danger',
         title,
-        body: 'The phone did not collect it within 7 days, so nothing was erased. You can send the erase again.',
+        body: sentences(
+          'The phone did not collect it within 7 days, so nothing was erased',
+          afterMissedErase(device),
+        ),
       };
   }
 }

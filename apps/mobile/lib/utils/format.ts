@@ -25,9 +25,10 @@ function dayParts(time: Time, now: number): Intl.DateTimeFormatOptions {
   return { day: 'numeric', month: 'short', year: isSameYear(time, now) ? undefined : 'numeric' };
 }
 
-/** "14:02" today, and "5 Jan, 14:02" on any other day. */
+/** "14:02" today, and "14:02 on 5 Jan" on any other day. Both can follow "at". */
 export function formatTime(time: Time, now: number): string {
-  return format(time, isSameDay(time, now) ? CLOCK : { ...dayParts(time, now), ...CLOCK });
+  const clock = format(time, CLOCK);
+  return isSameDay(time, now) ? clock : `${clock} on ${format(time, dayParts(time, now))}`;
 }
 
 /** "5 Jan, 14:02", whatever the day. */

@@ -12,6 +12,7 @@ import { useAppearance } from '@/lib/stores/appearance';
 import { PALETTES } from '@/lib/theme/palette';
 import { heading, newPhone, openApp, press, signIn } from '../screens/android';
 import { CodeCards } from '@/components/lines/CodeCards';
+import { DOUBLE_TAP_MS } from '@/components/ui/Dialog';
 
 // Replaces the empty stand-in of the file above with one that keeps what it is given.
 jest.doMock('react-native-maps', () => {
@@ -68,6 +69,7 @@ test('with no key there is no map, every dialog opens and closes with Back, and 
   expect(await phone.history()).toEqual([]);
 
   await press('Lock with message');
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
   await press(/^Lock$/);
   await screen.findByText('Not locked yet');
   expect(await phone.history()).toMatchObject([{ type: 'lock', payload: { message: 'Call the depot' } }]);

@@ -10,10 +10,18 @@ import {
   type Command,
   type Device,
   type EraseStatus,
+  WORDING,
 } from '@fdm/contract';
 import { describeEvent } from '@/lib/utils/activity-words';
 import { describeCommand } from '@/lib/utils/command-words';
-import { describePinUnlock, describeStanding, doubtPosition, whyNoPosition } from '@/lib/utils/device-words';
+import {
+  adviceFor,
+  describePinUnlock,
+  describeStanding,
+  doubtPosition,
+  judgeAbility,
+  whyNoPosition,
+} from '@/lib/utils/device-words';
 import { formatAgo, formatDistance, formatTime } from '@/lib/utils/format';
 import { fakeWorld } from '../../../../packages/agent/test/support/world';
 
@@ -115,7 +123,21 @@ describe('a lock', () => {
     [{ state: 'expired' }, 'it gets a new lock when it next calls'],
     [{ type: 'unlock', state: 'done' }, 'Not locked | No lock that the phone has confirmed'],
   ])('of a lost phone, %j, is never shown as holding it', (lock, words) => {
-    expect(standing(LOST, command('lock', 'queued', lock))[1]).toContain(words);
+    const said = standing(LOST, command('lock', 'queued', lock))[1];
+    expect(said).toContain(words);
+    expect(said).toMatch(/Change the passwords of the accounts on it\.$/);
+  });
+
+  test('that did not hold is told of for three days on a phone that is not lost', () => {
+    const failed = command('lock', 'failed', { error: WORDING.noScreenLock });
+    const done = command('lock', 'done');
+    expect(standing({}, failed)).toEqual(['Not locked | No screen lock set.']);
+    expect(standing({}, command('lock', 'expired'))[0]).toMatch(/^Not locked \|.*will never run\.$/);
+    expect(standing({ pinUnlockedAt: ago(0) }, done)[0]).toMatch(/^Unlocked on the phone \| At 14:30/);
+
+    expect(standing({}, { ...failed, updatedAt: ago(4 * DAY_MS) })).toEqual([]);
+    expect(standing({ pinUnlockedAt: ago(4 * DAY_MS) }, done)).toEqual([]);
+    expect(standing({}, command('unlock', 'done'), failed)).toEqual([]);
   });
 
   test('cleared on a lost phone raises the question, with only the remedies that are left', () => {
@@ -123,6 +145,7 @@ describe('a lock', () => {
       describePinUnlock(device({ ...LOST, pinUnlockedAt: ago(0), ...facts }), NOW)?.body;
     expect(asked({})).toMatch(/^At 14:30 .*lock it again or erase it\.$/);
     expect(asked({ retiredAt: ago(0), held: true })).toMatch(/not them, erase it\.$/);
+    expect(asked({ eraseScope: 'none' })).toMatch(/not them, lock it again\.$/);
     expect(asked(erase('waiting'))).not.toContain('erase it');
     for (const facts of [{ lost: false }, { locked: true }, erase('started')])
       expect(asked(facts)).toBeUndefined();
@@ -142,6 +165,17 @@ describe('an erase', () => {
   test.each(ERASE_STATUSES)('that is %s comes first, and says what is known', (status) => {
     expect(standing({ ...LOST, ...erase(status, 'Refused.') })[0]).toMatch(EXPECTED[status]);
   });
+
+  test.each<Partial<Device>>([{ adminActive: false }, { eraseScope: 'none' }])(
+    'is not offered for a phone with %j',
+    (facts) => {
+      const retired = { ...LOST, ...erase('failed'), retiredAt: ago(0), held: true };
+      expect(standing(retired).join()).toMatch(/send the erase again.*can still be erased/);
+      expect(standing({ ...retired, ...facts }).join()).not.toMatch(
+        /send the erase again|can still be erased/,
+      );
+    },
+  );
 
   test('that has started ends all talk of locks and following', () => {
     const words = standing({
@@ -165,6 +199,28 @@ test('a lost phone is said to be followed only once it has heard, and only if it
   expect(standing({ ...LOST, retiredAt: ago(0), held: true }).join()).toMatch(
     /^(?!.*every 2 min).*not released/,
   );
+});
+
+describe('protection', () => {
+  const noPin = { ok: false, reason: WORDING.noScreenLock, advice: 'Ask the employee to set a PIN.' };
+
+  test('promises nothing at once of a phone that has stopped calling', () => {
+    const verdict = (facts: Partial<Device>) =>
+      judgeAbility(device(facts), healthy.protection.lock, NOW).label;
+    expect(verdict({})).toBe('Would work');
+    expect(verdict({ lastCheckInAt: ago(3 * HOUR_MS) })).toBe('Once it reconnects');
+  });
+  test.each<[Partial<Device>, string]>([
+    [{ activationMode: 'fully_managed', osVersion: '9' }, 'By overlay only'],
+    [{ activationMode: 'fully_managed', osVersion: '8.0' }, 'Would not work'],
+    [{ activationMode: 'admin', osVersion: '13' }, 'Would not work'],
+  ])('with no PIN, %j, locks: %s', (facts, label) => {
+    expect(judgeAbility(device(facts), noPin, NOW)).toEqual({ tone: 'warning', label });
+  });
+  test('asks nothing of the employee once the phone is missing', () => {
+    expect(adviceFor(device(), noPin)).toBe(noPin.advice);
+    expect(adviceFor(device(LOST), noPin)).toBeNull();
+  });
 });
 
 describe('a position', () => {
@@ -220,8 +276,8 @@ test.each<[Partial<AuditEvent>, Partial<ReturnType<typeof describeEvent>>]>([
 test('times carry their day and year only when those differ, and ages round down', () => {
   expect([0, DAY_MS, 10 * DAY_MS].map((ms) => formatTime(ago(ms), NOW))).toEqual([
     '14:30',
-    '5 Jan, 14:30',
-    '27 Dec 2026, 14:30',
+    '14:30 on 5 Jan',
+    '14:30 on 27 Dec 2026',
   ]);
   expect([-MINUTE_MS, HOUR_MS - 1, 2 * DAY_MS - 1, 2 * DAY_MS].map((ms) => formatAgo(ago(ms), NOW))).toEqual([
     'just now',

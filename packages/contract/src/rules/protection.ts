@@ -90,9 +90,10 @@ function canLock(facts: ProtectionFacts): Ability {
 }
 
 function canErase(facts: ProtectionFacts): Ability {
-  if (!facts.adminActive) return NO_ADMIN;
+  // First, since turning device admin on would not help.
   if (facts.eraseScope === 'none')
     return fails(WORDING.cannotErase, 'Enrol it again with a work profile, or as fully managed.');
+  if (!facts.adminActive) return NO_ADMIN;
   return works(facts.eraseScope === 'work_profile' ? 'Only the work profile would be erased' : null);
 }
 

@@ -2,7 +2,9 @@ import { formatMsisdn, type Device } from '@fdm/contract';
 import type { ReactElement } from 'react';
 import { Button, Notice, Text } from '@/components/ui';
 import { ArchiveIcon, CheckCircleIcon, LockOpenIcon, TrashIcon } from '@/lib/theme/icons';
+import { isErasable } from '@/lib/utils/command-words';
 import { isErasing } from '@/lib/utils/device-words';
+import { sentences } from '@/lib/utils/format';
 import { ActionDialog, type Asking } from './ActionDialog';
 
 export function UnlockDialog(asking: Asking): ReactElement {
@@ -53,6 +55,7 @@ export function FoundDialog(asking: Asking): ReactElement {
 export function RetireDialog(asking: Asking): ReactElement {
   const { device, change, ask, finish } = asking;
   const erased = device.erase?.status === 'started';
+  const erasable = isErasable(device);
   const held = !erased && (device.lost || device.erase !== null);
   return (
     <ActionDialog
@@ -70,17 +73,27 @@ export function RetireDialog(asking: Asking): ReactElement {
       {!erased && (
         <Text>
           {held
-            ? 'This phone is not released: it keeps any lock until you mark it found, and can still collect an erase. You will get no new locations from it.'
-            : 'When it next checks in, the phone stops reporting and lifts its restrictions. Nothing on it is erased, and you can no longer find, lock or erase it. If it is missing, mark it lost first.'}
+            ? sentences(
+                'This phone is not released: it keeps any lock until you mark it found',
+                erasable && 'It can still collect an erase',
+                'You will get no new locations from it',
+              )
+            : 'When it next checks in, the phone stops reporting and lifts any lock and restrictions. Nothing on it is erased, and you can no longer find, lock or erase it. If it is missing, mark it lost first.'}
         </Text>
       )}
       {held && !isErasing(device) && (
         <Notice
           tone="danger"
           title="This phone is missing, and no erase is on its way"
-          body="Retiring it erases nothing."
+          body={
+            erasable
+              ? 'Retiring it erases nothing.'
+              : 'It cannot be erased from here. Change the passwords of the accounts on it.'
+          }
         >
-          <Button kind="caution" icon={TrashIcon} label="Erase first" onPress={() => ask('erase')} />
+          {erasable && (
+            <Button kind="caution" icon={TrashIcon} label="Erase first" onPress={() => ask('erase')} />
+          )}
         </Notice>
       )}
     </ActionDialog>

@@ -28,6 +28,7 @@ export function EraseDialog(asking: Asking): ReactElement {
     return (
       <Dialog
         title="This phone cannot be erased"
+        subtitle={device.ownerLabel}
         icon={TrashIcon}
         tone="danger"
         onClose={close}
@@ -36,7 +37,7 @@ export function EraseDialog(asking: Asking): ReactElement {
         <Notice
           tone="warning"
           title={WORDING.cannotErase}
-          body="Only a work profile or a fully managed phone can be erased."
+          body="To make it erasable, enrol it again with a work profile, or as fully managed."
         />
         <Text>
           Nothing was sent. If the phone is missing, mark it lost and change the passwords of the accounts on
