@@ -69,7 +69,7 @@ test('with no key there is no map, every dialog opens and closes with Back, and 
   expect(await phone.history()).toEqual([]);
 
   await press('Lock with message');
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)));
+  await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_MS));
   await press(/^Lock$/);
   await screen.findByText('Not locked yet');
   expect(await phone.history()).toMatchObject([{ type: 'lock', payload: { message: 'Call the depot' } }]);
