@@ -35,12 +35,12 @@ export interface Database {
 
 /** Each lane has connections of its own, so that no backlog of check-ins or uploads stands before a command. */
 const LANE_CONNECTIONS = {
-  prompt: 6,
+  prompt: 5,
   // Few, because they set how many phones are answered in one turn of the event loop, and so how long a turn lasts.
   routine: 2,
-  uploads: 4,
+  uploads: 8,
   // Check-ins that bring news, and calls that have to wait for a row.
-  slow: 4,
+  slow: 3,
 };
 
 export type Lane = keyof typeof LANE_CONNECTIONS;

@@ -11,11 +11,14 @@ function numberMatches(typed: string): Condition {
   if (!digits || /[^\d\s+()./\p{Pd}]/u.test(plain)) return sql`false`;
   if (plain.includes('+')) return sql`starts_with(msisdn, ${toE164(typed) ?? `+${digits}`})`;
 
-  const ways = [sql`strpos(msisdn, ${digits}) > 0`];
-  if (/^00[1-9]/.test(digits)) ways.push(sql`starts_with(msisdn, ${toE164(typed) ?? `+${digits.slice(2)}`})`);
-  // A national number drops its leading 0 after a country code of one to three digits.
-  if (/^0[1-9]/.test(digits)) ways.push(sql`strpos(substr(msisdn, 3), ${digits.slice(1)}) BETWEEN 1 AND 3`);
-  return sql`(${sql.join(ways, sql` OR `)})`;
+  const within = sql<SqlBool>`strpos(msisdn, ${digits}) > 0`;
+  if (/^00[1-9]/.test(digits))
+    return sql`(${within} OR starts_with(msisdn, ${toE164(typed) ?? `+${digits.slice(2)}`}))`;
+  if (!/^0[1-9]/.test(digits)) return within;
+  // A national number drops its leading 0 after a country code of one to three digits. The first test is for speed.
+  const national = digits.slice(1);
+  return sql`(msisdn LIKE ${`%${national}%`}
+    AND (${within} OR strpos(substr(msisdn, 3), ${national}) BETWEEN 1 AND 3))`;
 }
 
 /** For devices and lines alike: every word is in the label, or the text is part of the number. */

@@ -41,7 +41,8 @@ function letterSql(now: Date): RawBuilder<string> {
 export const listedSql: Condition = sql`standing <> ${RELEASED}`;
 
 export function inStateSql(state: DeviceState, now: Date): Condition {
-  return sql`${letterSql(now)} IN (${sql.join(LETTERS[state])})`;
+  const followsSilence = state === 'pending' || state === 'active' || state === 'non_compliant';
+  return sql`${followsSilence ? letterSql(now) : sql`standing`} IN (${sql.join(LETTERS[state])})`;
 }
 
 export function attentionSql(now: Date): Condition {
