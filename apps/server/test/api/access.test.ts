@@ -3,7 +3,8 @@ import { routes, type Caller } from '@fdm/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { operationsOf, type Operation } from '../support/openapi.ts';
 import { setScene, type Scene } from '../support/scene.ts';
-import { PASSWORD, startTestServer } from '../support/server.ts';
+import { PASSWORD } from '../support/installation.ts';
+import { startTestServer } from '../support/server.ts';
 import { useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -3,7 +3,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Tokens } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
 import { dropOldData } from '../../src/jobs/upkeep.ts';
 import { changeUser, resetPassword, setDisabled } from '../../src/operator/users.ts';
-import { Client, PASSWORD, startTestServer, type TestUser } from '../support/server.ts';
+import { Client, type TestUser } from '../support/callers.ts';
+import { PASSWORD } from '../support/installation.ts';
+import { startTestServer } from '../support/server.ts';
 import { auditTrail, outcome, refusal, useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -5,7 +5,8 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { SUPERUSER } from '../../src/cluster/postmaster.ts';
 import { freshDatabaseUrl } from '../support/postgres.ts';
 import { setScene } from '../support/scene.ts';
-import { startTestServer, type TestCompany, type TestServer } from '../support/server.ts';
+import type { TestCompany } from '../support/callers.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
 import { auditTrail, outcome } from '../support/suite.ts';
 
 describe.each([

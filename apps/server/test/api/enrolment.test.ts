@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, MSISDN_HINT, type EnrolRequest } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
-import { HEALTHY_PHONE, TestPhone } from '../support/server.ts';
+import { HEALTHY_PHONE, TestPhone } from '../support/callers.ts';
 import { auditTrail, outcome, refusal, useServer } from '../support/suite.ts';
 
 const CHECKSUM = 'c'.repeat(43);

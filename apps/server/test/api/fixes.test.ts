@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Fix, type TrailSpan } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
 import { rollPartitions } from '../../src/locations/retention.ts';
-import type { TestPhone } from '../support/server.ts';
+import type { TestPhone } from '../support/callers.ts';
 import { auditTrail, outcome, refusal, useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -13,7 +13,7 @@ import {
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { z } from 'zod';
-import { HEALTHY_PHONE, type TestCompany } from '../support/server.ts';
+import { HEALTHY_PHONE, type TestCompany } from '../support/callers.ts';
 import { refusal, useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MAX_INVENTORY_APPS, type InstalledApp } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
-import type { TestPhone } from '../support/server.ts';
+import type { TestPhone } from '../support/callers.ts';
 import { auditTrail, outcome, useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -1,6 +1,6 @@
 import { COMMAND_LIFETIME_MS, DAY_MS, MINUTE_MS, type Command } from '@fdm/contract';
 import { describe, expect, test } from 'vitest';
-import type { TestPhone } from '../support/server.ts';
+import type { TestPhone } from '../support/callers.ts';
 import { auditTrail, outcome, useServer } from '../support/suite.ts';
 
 const suite = useServer();

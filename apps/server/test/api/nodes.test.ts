@@ -1,7 +1,9 @@
 import { request as httpRequest, type ClientRequest } from 'node:http';
 import { COMMAND_LIFETIME_MS, DAY_MS, MINUTE_MS, type Command } from '@fdm/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { PASSWORD, startTestServer, type TestPhone, type TestServer } from '../support/server.ts';
+import type { TestPhone } from '../support/callers.ts';
+import { PASSWORD } from '../support/installation.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
 import { eventually, outcome, refusal, useServer } from '../support/suite.ts';
 
 const suite = useServer();

@@ -4,7 +4,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { startTestServer, type TestPhone } from '../support/server.ts';
+import type { TestPhone } from '../support/callers.ts';
+import { startTestServer } from '../support/server.ts';
 import { eventually, outcome, useServer } from '../support/suite.ts';
 
 /** A status with a body, or a connection that is dropped or left hanging. */

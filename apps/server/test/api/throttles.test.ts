@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@fdm/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { networkOf } from '../../src/auth/throttle.ts';
 import { digest } from '../../src/auth/tokens.ts';
-import { PASSWORD } from '../support/server.ts';
+import { PASSWORD } from '../support/installation.ts';
 import { useServer } from '../support/suite.ts';
 
 // The test stands as the declared proxy, so that it can name each caller's address.

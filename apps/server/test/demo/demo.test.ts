@@ -6,7 +6,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { Person } from '../../src/demo/company.ts';
 import { scratchFolder, useFdm } from '../support/operator.ts';
 import { freshDatabaseUrl, queryOnce } from '../support/postgres.ts';
-import { HEALTHY_PHONE } from '../support/server.ts';
+import { HEALTHY_PHONE } from '../support/callers.ts';
 
 const fdm = await useFdm();
 

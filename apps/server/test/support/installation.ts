@@ -53,7 +53,7 @@ export async function call<Name extends RouteName>(
   });
   if (reply.ok) return route.reply?.parse(await reply.json()) as RouteReply<Routes[Name]>;
   const { error, message } = (await reply.json()) as ErrorBody;
-  throw new ApiError(error, message);
+  throw new ApiError(error, message, Number(reply.headers.get('retry-after')) || undefined);
 }
 
 export function signIn(

@@ -1,6 +1,8 @@
 import { routes, type Caller, type Route, type RouteInput, type RouteName, type Routes } from '@fdm/contract';
 import type { Operation } from './openapi.ts';
-import { HEALTHY_PHONE, PASSWORD, type RawRequest, type TestCompany, type TestPhone } from './server.ts';
+import { HEALTHY_PHONE, type TestCompany, type TestPhone } from './callers.ts';
+import { PASSWORD } from './installation.ts';
+import type { RawRequest } from './server.ts';
 
 type Bodies = {
   [Name in RouteName as Routes[Name] extends { body: unknown } ? Name : never]: RouteInput<

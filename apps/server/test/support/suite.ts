@@ -1,6 +1,7 @@
 import { ApiError, type AuditEvent } from '@fdm/contract';
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
-import { startTestServer, type TestCompany, type TestServer } from './server.ts';
+import type { TestCompany } from './callers.ts';
+import { startTestServer, type TestServer } from './server.ts';
 
 interface Suite {
   server: TestServer;
