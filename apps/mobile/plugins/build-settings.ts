@@ -1,4 +1,4 @@
-import { DEFAULT_ANDROID_PACKAGE, isSafeServerUrl } from '@fdm/contract';
+import { ANDROID_PACKAGE_PATTERN, DEFAULT_ANDROID_PACKAGE, isSafeServerUrl } from '@fdm/contract';
 import { z } from 'zod';
 
 const schema = z
@@ -9,7 +9,7 @@ const schema = z
       .optional(),
     FDM_ANDROID_PACKAGE: z
       .string()
-      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'Must be a package id like com.example.fleet')
+      .regex(ANDROID_PACKAGE_PATTERN, 'Must be a package id like com.example.fleet')
       .default(DEFAULT_ANDROID_PACKAGE),
     FDM_ANDROID_MAPS_KEY: z
       .string()

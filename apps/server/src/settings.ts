@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { DEFAULT_ANDROID_PACKAGE, isLoopback, isSafeServerUrl } from '@fdm/contract';
+import { ANDROID_PACKAGE_PATTERN, DEFAULT_ANDROID_PACKAGE, isLoopback, isSafeServerUrl } from '@fdm/contract';
 import { z } from 'zod';
 
 // The same from this file and from the bundle, which lies beside src/.
@@ -64,7 +64,7 @@ const variables = z.object({
     .optional(),
   FDM_ANDROID_PACKAGE: z
     .string()
-    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an Android package name, like com.example.agent')
+    .regex(ANDROID_PACKAGE_PATTERN, 'must be an Android package name, like com.example.agent')
     .default(DEFAULT_ANDROID_PACKAGE),
   FDM_WEB_MAPS_KEY: z.string().optional(),
   FDM_CONSOLE_DIR: z.string().default(BUILT_CONSOLE),

@@ -28,6 +28,7 @@ export const MAX_LABEL_CHARS = 120;
 export const MAX_INVENTORY_APPS = 5000;
 export const MIN_PASSWORD_CHARS = 10;
 
+export const ANDROID_PACKAGE_PATTERN = /^[a-z]\w*(\.[a-z]\w*)+$/i;
 export const DEFAULT_ANDROID_PACKAGE = 'app.fleetdevice.agent';
 /** Set-up QR codes and provisioned phones hold this name, so it can never change. */
 export const ADMIN_RECEIVER_CLASS = 'app.fleetdevice.control.AdminReceiver';

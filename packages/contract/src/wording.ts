@@ -6,4 +6,5 @@ export const WORDING = {
   locationDisabled: 'Location disabled by user',
   noScreenLock: 'No screen lock set',
   notAvailable: 'Not available',
+  noReason: 'The phone gave no reason',
 } as const;

@@ -3,6 +3,7 @@ import {
   COMMAND_LIFETIME_MS,
   POSITION_ACCURACY_M,
   SECOND_MS,
+  WORDING,
   type Command,
   type EraseSummary,
   type FleetDevice,
@@ -18,8 +19,6 @@ export interface Statement {
 }
 
 const OVERDUE_MS = 2 * CHECK_IN_INTERVAL_S * SECOND_MS;
-
-const NO_REASON = 'The phone gave no reason';
 
 const PUSH_LIMITS: Record<FleetDevice['push'], string> = {
   ready: '',
@@ -107,7 +106,7 @@ export function describeCommand(command: Command, device: FleetDevice | undefine
     case 'done':
       return describeDone(command, now);
     case 'failed':
-      return sentences(command.error ?? NO_REASON, howShown(command));
+      return sentences(command.error ?? WORDING.noReason, howShown(command));
     case 'expired':
       return 'The phone did not collect this within 7 days, so it will never run.';
   }
@@ -168,7 +167,7 @@ export function describeErase(erase: EraseSummary, device: FleetDevice, now: num
         tone: 'danger',
         title,
         body: sentences(
-          erase.error ?? NO_REASON,
+          erase.error ?? WORDING.noReason,
           'Assume that its data is still there',
           afterMissedErase(device),
         ),

@@ -6,8 +6,6 @@ import { openDevice } from './settle.ts';
 import { findCommand, type NamedCommand } from './store.ts';
 import { moveCommand } from './transitions.ts';
 
-const NO_REASON = 'The phone gave no reason';
-
 /** A phone's word on one of its own commands. A repeated or overtaken report changes nothing. */
 export async function reportCommand(
   scope: Scope,
@@ -27,7 +25,7 @@ export async function reportCommand(
     await moveCommand(opened, command, {
       state,
       result,
-      error: state === 'failed' ? error || NO_REASON : null,
+      error: state === 'failed' ? error || WORDING.noReason : null,
     });
     if (command.error === WORDING.adminNotActive) await applyFacts(opened, { adminActive: false });
   }

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Db } from '../db/database.ts';
+import { takeTurn } from '../db/turns.ts';
 import { addCompany } from './companies.ts';
 import { atomically } from './scope.ts';
 import { addUser, randomPassword } from './users.ts';
@@ -13,7 +13,7 @@ export interface FirstManager {
 /** On an empty database, makes a company and its manager. Of nodes that start together, only one does. */
 export function addFirstManager(db: Db): Promise<FirstManager | null> {
   return atomically(db, async (db) => {
-    await sql`SELECT pg_advisory_xact_lock(hashtext('fdm.first-run'))`.execute(db);
+    await takeTurn(db, 'first run');
     if (await db.selectFrom('companies').select('id').limit(1).executeTakeFirst()) return null;
     const manager = {
       companyId: await addCompany(db, 'My company'),
